@@ -1,0 +1,3 @@
+export const AGE_THRESHOLD = 21;
+
+export const MAX_AGE = 120;

@@ -1,0 +1,24 @@
+import { MAX_AGE } from '../../constants';
+import type { IsoDate } from '../../types';
+import { getAge } from './age';
+
+export type BirthDateError = 'birthInFuture' | 'birthTooOld';
+
+export type ExpiryDateError = 'expiryNotAfterBirth';
+
+export function validateBirthDate(
+  birthDate: IsoDate,
+  currentDate: IsoDate,
+): BirthDateError | null {
+  if (birthDate > currentDate) {
+    return 'birthInFuture';
+  }
+  return getAge(birthDate, currentDate) > MAX_AGE ? 'birthTooOld' : null;
+}
+
+export function validateExpiryDate(
+  expiryDate: IsoDate,
+  birthDate: IsoDate,
+): ExpiryDateError | null {
+  return expiryDate > birthDate ? null : 'expiryNotAfterBirth';
+}
