@@ -1,0 +1,1 @@
+export { parseFrontText } from './parse-front-text';

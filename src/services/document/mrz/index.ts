@@ -1,0 +1,2 @@
+export { findZones } from './find-zones';
+export { createZoneResult } from './zone-result';

@@ -1,0 +1,33 @@
+import type { IsoDate } from '../../types';
+import { createIsoDate } from '../../utils';
+import { getAge, getBirthday } from '../age';
+
+const MAX_PLAUSIBLE_AGE = 90;
+const MAX_PLAUSIBLE_REMAINING_YEARS = 15;
+
+export function isPlausibleBirthDate(
+  birthDate: IsoDate,
+  currentDate: IsoDate,
+): boolean {
+  return getAge(birthDate, currentDate) <= MAX_PLAUSIBLE_AGE;
+}
+
+export function isPlausibleExpiryDate(
+  expiryDate: IsoDate,
+  currentDate: IsoDate,
+): boolean {
+  return expiryDate <= getBirthday(currentDate, MAX_PLAUSIBLE_REMAINING_YEARS);
+}
+
+/** Expands `shortYear` (0 to 99) to the latest date not after `currentDate`. */
+export function createPastDate(
+  shortYear: number,
+  month: number,
+  day: number,
+  currentDate: IsoDate,
+): IsoDate | null {
+  const recentDate = createIsoDate(2000 + shortYear, month, day);
+  return recentDate && recentDate <= currentDate
+    ? recentDate
+    : createIsoDate(1900 + shortYear, month, day);
+}
