@@ -1,0 +1,1 @@
+export { exportReport, type ExportRequest } from './export-report';

@@ -1,0 +1,32 @@
+const FORMAT_VERSION = 1;
+
+/** Every stored value is a JSON array that starts with the format version. */
+export function encodeFields(fields: unknown[]): string {
+  return JSON.stringify([FORMAT_VERSION, ...fields]);
+}
+
+/** Returns null when `text` is missing, malformed or of another version. */
+export function decodeFields(text: string | undefined): unknown[] | null {
+  if (text === undefined) {
+    return null;
+  }
+  try {
+    const value: unknown = JSON.parse(text);
+    return Array.isArray(value) && value[0] === FORMAT_VERSION
+      ? value.slice(1)
+      : null;
+  } catch {
+    return null;
+  }
+}
+
+export function isCount(value: unknown): value is number {
+  return typeof value === 'number' && Number.isSafeInteger(value) && value >= 0;
+}
+
+const TIMESTAMP_PATTERN =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
+
+export function isTimestamp(value: unknown): value is string {
+  return typeof value === 'string' && TIMESTAMP_PATTERN.test(value);
+}

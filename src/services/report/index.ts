@@ -1,0 +1,7 @@
+export { createCsv } from './csv';
+export { getExportFileName, type ExportFormat } from './file-name';
+export {
+  countTotal,
+  createReportSummary,
+  type ReportRange,
+} from './report-summary';
