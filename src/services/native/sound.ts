@@ -1,0 +1,33 @@
+import Sound from 'react-native-sound';
+import type { FeedbackSignal, SoundService } from '../../types';
+
+/**
+ * Starts loading the tones in the background. `Sound.setCategory` is never
+ * called: Android's default mixes with music, and on iOS the call would replace
+ * the audio session that AppDelegate sets.
+ */
+export function createSoundService(): SoundService {
+  const tones: Record<FeedbackSignal, Sound | null> = {
+    pass: loadTone('tone_pass.wav'),
+    passWithoutExpiry: loadTone('tone_pass_without_expiry.wav'),
+    underage: loadTone('tone_underage.wav'),
+    expired: loadTone('tone_expired.wav'),
+  };
+
+  return {
+    playTone(signal, volume) {
+      // A player that is still playing ignores `play`.
+      Object.values(tones).forEach(tone => tone?.stop());
+      tones[signal]?.setVolume(volume / 100).play();
+    },
+  };
+}
+
+function loadTone(fileName: string): Sound | null {
+  try {
+    return new Sound(fileName, Sound.MAIN_BUNDLE);
+  } catch {
+    // This runs at launch, and the app works without sound.
+    return null;
+  }
+}
