@@ -35,3 +35,12 @@ export function getDaysInMonth(year: number, month: number): number {
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return toIsoDate(toMoment(date).add(dayCount, 'days'));
 }
+
+export function isSameMonthAndDay(left: IsoDate, right: IsoDate): boolean {
+  return left.slice(-'MM-DD'.length) === right.slice(-'MM-DD'.length);
+}
+
+/** 29 February becomes 28 February in a non-leap year; see `getBirthday`. */
+export function addYears(date: IsoDate, yearCount: number): IsoDate {
+  return toIsoDate(toMoment(date).add(yearCount, 'years'));
+}

@@ -1,6 +1,6 @@
 import { AGE_THRESHOLD } from '../../constants';
 import type { IsoDate } from '../../types';
-import { toIsoDate, toMoment } from '../../utils';
+import { addYears, toIsoDate, toMoment } from '../../utils';
 
 /**
  * Returns the date on which a person born on `birthDate` reaches `age`.
@@ -21,5 +21,5 @@ export function getAge(birthDate: IsoDate, currentDate: IsoDate): number {
 }
 
 export function getLatestPassingBirthDate(currentDate: IsoDate): IsoDate {
-  return toIsoDate(toMoment(currentDate).subtract(AGE_THRESHOLD, 'years'));
+  return addYears(currentDate, -AGE_THRESHOLD);
 }

@@ -1,4 +1,5 @@
 import type { DateField, IsoDate, TextScanResult } from '../../types';
+import { isSameMonthAndDay } from '../../utils';
 import { createUncertainField, getFieldDates } from './date-field';
 
 export interface AgreedScan {
@@ -39,7 +40,7 @@ function getAgreedField(
 
 /** True when `date` is the same day and month as `birthDate` in a later year. */
 function isYoungerReading(date: IsoDate, birthDate: IsoDate): boolean {
-  return date > birthDate && date.slice(5) === birthDate.slice(5);
+  return date > birthDate && isSameMonthAndDay(date, birthDate);
 }
 
 function agreeOnBirth(field: DateField, fields: DateField[]): DateField | null {

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../types';
-import { createIsoDate } from '../../utils';
-import { getAge, getBirthday } from '../age';
+import { addYears, createIsoDate } from '../../utils';
+import { getAge } from '../age';
 
 const MAX_PLAUSIBLE_AGE = 90;
 const MAX_PLAUSIBLE_REMAINING_YEARS = 15;
@@ -16,7 +16,7 @@ export function isPlausibleExpiryDate(
   expiryDate: IsoDate,
   currentDate: IsoDate,
 ): boolean {
-  return expiryDate <= getBirthday(currentDate, MAX_PLAUSIBLE_REMAINING_YEARS);
+  return expiryDate <= addYears(currentDate, MAX_PLAUSIBLE_REMAINING_YEARS);
 }
 
 /** Expands `shortYear` (0 to 99) to the latest date not after `currentDate`. */

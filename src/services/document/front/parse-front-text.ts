@@ -1,39 +1,27 @@
 import type { IsoDate, TextLine, TextScanResult } from '../../../types';
-import { createIsoDate } from '../../../utils';
-import { validateBirthDate } from '../../age';
-import { createUncertainField, createValueField } from '../date-field';
+import { getFieldDates } from '../date-field';
+import { chooseBirthDate } from './choose-birth';
+import { chooseExpiryDate } from './choose-expiry';
+import { readFrontText } from './read-front-text';
 
-const BIRTH = /DOB\W*(\d\d)\/(\d\d)\/(\d{4})/gi;
-const EXPIRY = /EXP\W*(\d\d)\/(\d\d)\/(\d{4})/gi;
-
-function findDates(text: string, pattern: RegExp): IsoDate[] {
-  return [...text.matchAll(pattern)]
-    .map(([, month, day, year]) =>
-      createIsoDate(Number(year), Number(month), Number(day)),
-    )
-    .filter(date => date !== null);
-}
-
-function createField(dates: IsoDate[]): TextScanResult['birthDate'] {
-  const [date] = dates;
-  return date && dates.length === 1
-    ? createValueField(date, false)
-    : createUncertainField(dates);
-}
-
+/** Returns null when no printed date can be the birth date. */
 export function parseFrontText(
   lines: TextLine[],
   currentDate: IsoDate,
 ): TextScanResult | null {
-  const text = lines.map(line => line.text).join('\n');
-  const birthDates = findDates(text, BIRTH).filter(
-    date => validateBirthDate(date, currentDate) === null,
-  );
-  return birthDates.length === 0
-    ? null
-    : {
-        source: 'front',
-        birthDate: createField(birthDates),
-        expiryDate: createField(findDates(text, EXPIRY)),
-      };
+  const frontText = readFrontText(lines, currentDate);
+  const birthDate = chooseBirthDate(frontText, currentDate);
+  const [firstDate, ...otherDates] = getFieldDates(birthDate);
+  if (!firstDate) {
+    return null;
+  }
+  return {
+    source: 'front',
+    birthDate,
+    expiryDate: chooseExpiryDate(
+      frontText,
+      [firstDate, ...otherDates],
+      currentDate,
+    ),
+  };
 }

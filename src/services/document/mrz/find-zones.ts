@@ -27,11 +27,15 @@ const DATE_SEQUENCE = new RegExp(
 /** A run of fillers, or a country code beside the date sequence. */
 const ZONE_CONTEXT = /<<|\d[A-Z]{3}\d{7}[MFX]\d{7}|^\d{7}[MFX]\d{7}[A-Z]{3}/m;
 
+const FILLER_RUN = new RegExp(`${FILLER}{3,}`, 'g');
+
+/** Restores filler runs, because a run of L would read as the date 111111. */
 function normalizeLine({ text }: TextLine): string {
   return text
     .toUpperCase()
+    .replace(/\s/g, '')
     .replace(/[«‹]/g, '<')
-    .replace(/[^A-Z0-9<]/g, character => (character.trim() ? '?' : ''));
+    .replace(FILLER_RUN, run => '<'.repeat(run.length));
 }
 
 function splitDate(field: string): [number, number, number] {

@@ -1,0 +1,125 @@
+import type { IsoDate } from '../../../types';
+import { createIsoDate } from '../../../utils';
+import { restoreDigits } from '../ocr-digits';
+import { createPastDate, isPlausibleExpiryDate } from '../plausibility';
+import {
+  DATE_FORMATS,
+  DAY_FIRST,
+  MONTH_FIRST,
+  MONTH_PREFIXES,
+  type DateFormat,
+} from './date-formats';
+import { DATE_MASK, extractTokens } from './line-text';
+import type { PrintedDate } from './tokens';
+
+interface DateMatch extends PrintedDate {
+  format: DateFormat;
+  hasMonthName: boolean;
+  hasShortYear: boolean;
+}
+
+/** Every format has a digit and at least three more characters. */
+const POSSIBLE_DATE = /\d.{3}|.{3}\d/;
+
+function parseNumber(text: string): number {
+  return Number(restoreDigits(text));
+}
+
+function parseMonthName(text: string): number {
+  return MONTH_PREFIXES.findIndex(prefixes => prefixes.includes(text)) + 1;
+}
+
+function expandShortYear(
+  shortYear: number,
+  month: number,
+  day: number,
+  currentDate: IsoDate,
+): IsoDate | null {
+  const recentDate = createIsoDate(2000 + shortYear, month, day);
+  return recentDate && isPlausibleExpiryDate(recentDate, currentDate)
+    ? recentDate
+    : createIsoDate(1900 + shortYear, month, day);
+}
+
+function readDate(
+  match: RegExpExecArray,
+  format: DateFormat,
+  lineIndex: number,
+  currentDate: IsoDate,
+): DateMatch | null {
+  const yearText = match[format.order.indexOf('year') + 1] ?? '';
+  const monthText = match[format.order.indexOf('month') + 1] ?? '';
+  const dayText = match[format.order.indexOf('day') + 1] ?? '';
+  const hasShortYear = yearText.length === 2;
+  const hasMonthName = monthText.length > 2;
+  const year = parseNumber(yearText);
+  const month = hasMonthName
+    ? parseMonthName(monthText)
+    : parseNumber(monthText);
+  const day = parseNumber(dayText);
+  const date = hasShortYear
+    ? expandShortYear(year, month, day, currentDate)
+    : createIsoDate(year, month, day);
+  const pastDate = hasShortYear
+    ? createPastDate(year, month, day, currentDate)
+    : date;
+  if (!date || !pastDate) {
+    return null;
+  }
+  // The two-digit years 19 and 20 may be the first half of a four-digit year.
+  const isTruncated = hasShortYear && (year === 19 || year === 20);
+  return {
+    lineIndex,
+    start: match.index,
+    end: match.index + match[0].length,
+    date,
+    pastDate,
+    isExact: format.isExact && !isTruncated,
+    format,
+    hasMonthName,
+    hasShortYear,
+  };
+}
+
+function isNumeric(match: DateMatch, order: DateFormat['order']): boolean {
+  return !match.hasMonthName && match.format.order === order;
+}
+
+/**
+ * A card prints its fields in one format. Beside a four-digit year, a two-digit
+ * year is a repetition or a fragment. Beside 15/01/1990, 03/05 may be 3 May.
+ */
+function markInconsistentFormats(matches: DateMatch[]): PrintedDate[] {
+  const hasFullYear = matches.some(match => !match.hasShortYear);
+  const hasDayFirst = matches.some(match => isNumeric(match, DAY_FIRST));
+  return matches.map(match =>
+    (hasFullYear && match.hasShortYear) ||
+    (hasDayFirst && isNumeric(match, MONTH_FIRST))
+      ? { ...match, isExact: false }
+      : match,
+  );
+}
+
+/** Returns the dates in normalized `texts`, and the texts with them masked. */
+export function findDates(
+  texts: string[],
+  currentDate: IsoDate,
+): { printedDates: PrintedDate[]; maskedTexts: string[] } {
+  const matches: DateMatch[] = [];
+  const maskedTexts = texts.map((text, lineIndex) =>
+    DATE_FORMATS.reduce((remainingText, format) => {
+      if (!POSSIBLE_DATE.test(remainingText)) {
+        return remainingText;
+      }
+      const { tokens, maskedText } = extractTokens(
+        remainingText,
+        format.pattern,
+        DATE_MASK,
+        match => readDate(match, format, lineIndex, currentDate),
+      );
+      matches.push(...tokens);
+      return maskedText;
+    }, text),
+  );
+  return { printedDates: markInconsistentFormats(matches), maskedTexts };
+}
