@@ -1,1 +1,3 @@
+export * from './logo';
 export * from './rules';
+export * from './settings';

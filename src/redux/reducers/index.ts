@@ -1,0 +1,2 @@
+export * from './check-slice';
+export * from './settings-slice';
