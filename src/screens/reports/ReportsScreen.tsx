@@ -1,0 +1,143 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  ChipGroup,
+  layoutStyles,
+  PillButton,
+  Screen,
+  SegmentedControl,
+  StateMessage,
+  Typography,
+} from '../../components';
+import { useCurrentDate, useHistoryRevision, useServices } from '../../hooks';
+import {
+  countTotal,
+  createReportSummary,
+  type ReportRange,
+} from '../../services/report';
+import { SPACING } from '../../themes';
+import type { RecordFilter } from '../../types';
+import { ActivityCharts } from './ActivityCharts';
+import { ExportSheet } from './ExportSheet';
+import { RecordRow } from './RecordRow';
+import { SummaryTiles } from './SummaryTiles';
+import { useRecordPages } from './useRecordPages';
+
+const RANGES: ReportRange[] = ['today', 'week', 'month'];
+const FILTERS: RecordFilter[] = ['all', 'passed', 'denied'];
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { history } = useServices();
+  const currentDate = useCurrentDate();
+  const revision = useHistoryRevision();
+  const [range, setRange] = useState<ReportRange>('today');
+  const [filter, setFilter] = useState<RecordFilter>('all');
+  const [isExporting, setIsExporting] = useState(false);
+
+  const summary = createReportSummary(history, range, currentDate);
+  const { rangeStart, rangeEnd, totals } = summary;
+  const { records, loadNextPage } = useRecordPages(
+    { rangeStart, rangeEnd, filter },
+    revision,
+  );
+  const hasChecks = countTotal(totals) > 0;
+
+  const header = (
+    <View style={styles.header}>
+      <View style={layoutStyles.spread}>
+        <Typography role="heading" variant="title">
+          {t('tabs.Reports')}
+        </Typography>
+        <PillButton
+          label={t('reports.export')}
+          icon={Share}
+          tone="secondary"
+          isSmall
+          onPress={() => setIsExporting(true)}
+        />
+      </View>
+      <SegmentedControl
+        label={t('reports.period')}
+        options={RANGES}
+        selected={range}
+        getOptionLabel={option => t(`reports.ranges.${option}`)}
+        onSelect={setRange}
+      />
+      <SummaryTiles totals={totals} />
+      {hasChecks && (
+        <>
+          <ActivityCharts perDay={summary.perDay} />
+          <View style={layoutStyles.spread}>
+            <Typography role="heading" weight="bold">
+              {t('reports.checks')}
+            </Typography>
+            <ChipGroup
+              label={t('reports.checks')}
+              options={FILTERS}
+              selected={filter}
+              getOptionLabel={option => t(`reports.filters.${option}`)}
+              onSelect={setFilter}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+
+  const emptyMessage =
+    hasChecks && filter !== 'all' ? (
+      <StateMessage
+        icon={ListFilter}
+        title={t(`reports.emptyFilter.${filter}`)}
+        text={t('reports.emptyFilter.text')}
+      />
+    ) : (
+      <StateMessage
+        icon={ClipboardList}
+        title={t('reports.empty.title')}
+        text={t('reports.empty.text')}
+      />
+    );
+
+  return (
+    <Screen isTab>
+      <FlatList
+        data={records}
+        keyExtractor={record => record.id}
+        renderItem={({ item, index }) => (
+          <RecordRow
+            record={item}
+            hasDayHeader={
+              range !== 'today' &&
+              item.localDay !== records[index - 1]?.localDay
+            }
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyMessage}
+        onEndReached={loadNextPage}
+        windowSize={7}
+        contentContainerStyle={[
+          layoutStyles.content,
+          layoutStyles.tabContent,
+          layoutStyles.grow,
+        ]}
+      />
+      {isExporting && (
+        <ExportSheet
+          summary={summary}
+          onDismiss={() => setIsExporting(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap },
+});

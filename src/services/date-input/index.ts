@@ -1,0 +1,3 @@
+export * from './confirmation';
+export * from './date-reading';
+export * from './input-mask';
