@@ -1,4 +1,5 @@
 import type { ExportFileService, PlatformServices } from '../../types';
+import { ignoreFailure } from '../../utils';
 import type { ExportFormat } from '../report';
 import { applyTimeout } from './timeout';
 
@@ -34,7 +35,7 @@ export async function exportReport(
   const exportId = Symbol(request.fileName);
   activeExports.set(exportFiles, exportId);
   try {
-    await applyTimeout(exportFiles.deleteAll(), DELETE_TIMEOUT_MS);
+    await deleteFiles(exportFiles);
     const path = await writeFile(exportFiles, request);
     request.onFileReady?.();
     await sharing.shareFile(path, MIME_TYPES[request.format]);
@@ -61,16 +62,15 @@ function writeFile(
   return applyTimeout(write, WRITE_TIMEOUT_MS);
 }
 
-/** Does nothing while an export is active, and never rejects. */
+/** Never rejects: the next export or launch deletes any file that is left. */
 async function deleteUnusedFiles(
   exportFiles: ExportFileService,
 ): Promise<void> {
-  if (activeExports.has(exportFiles)) {
-    return;
+  if (!activeExports.has(exportFiles)) {
+    await ignoreFailure(() => deleteFiles(exportFiles));
   }
-  try {
-    await applyTimeout(exportFiles.deleteAll(), DELETE_TIMEOUT_MS);
-  } catch {
-    // The next export or launch deletes the files.
-  }
+}
+
+function deleteFiles(exportFiles: ExportFileService): Promise<void> {
+  return applyTimeout(exportFiles.deleteAll(), DELETE_TIMEOUT_MS);
 }

@@ -1,5 +1,5 @@
 import type { IsoDate, KeyValueStorage, StorageService } from '../../types';
-import { tryRead, tryWrite } from './best-effort';
+import { tryAction } from '../../utils';
 import {
   isIndexUsed,
   listUsedIndexes,
@@ -15,6 +15,7 @@ import {
   STALE_SUMMARY,
   type DayState,
 } from './summary-format';
+import { tryRead } from './try-read';
 
 export interface OpenDay extends DayState {
   records: DayRecords;
@@ -60,7 +61,8 @@ export function createDayStates(storage: StorageService): DayStates {
 
   function setState(day: IsoDate, state: DayState): DayState {
     cache.set(day, state);
-    tryWrite(() => writeSummary(day, encodeDayState(state)));
+    // After a failure the summary stays stale, and the next launch rebuilds it.
+    tryAction(() => writeSummary(day, encodeDayState(state)));
     return state;
   }
 

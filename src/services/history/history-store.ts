@@ -5,7 +5,7 @@ import type {
   IsoDate,
   StorageService,
 } from '../../types';
-import { tryRead, tryWrite } from './best-effort';
+import { tryAction } from '../../utils';
 import {
   appendRecord,
   findRecord,
@@ -32,6 +32,7 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './record-page';
+import { tryRead } from './try-read';
 
 /** The saved checks, in the format of docs/storage.md. Reads never throw. */
 export interface HistoryStore {
@@ -85,7 +86,7 @@ export function createHistoryStore(service: StorageService): HistoryStore {
         nextIndex: nextIndex + 1,
       };
     });
-    tryWrite(() => writeLastSavedAt(storage, record.createdAt));
+    tryAction(() => writeLastSavedAt(storage, record.createdAt));
     publishChange();
   }
 

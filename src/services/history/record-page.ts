@@ -1,9 +1,9 @@
 import type { CheckRecord, IsoDate, RecordFilter } from '../../types';
 import { addDays } from '../../utils';
-import { tryRead } from './best-effort';
 import { isPassed } from './check-record';
 import { readEntry, type IndexedRecord } from './day-records';
 import type { DayStates } from './day-states';
+import { tryRead } from './try-read';
 
 const PAGE_SIZE = 50;
 

@@ -1,3 +1,5 @@
+import { parseJson } from '../../utils';
+
 const FORMAT_VERSION = 1;
 
 /** Every stored value is a JSON array that starts with the format version. */
@@ -7,17 +9,10 @@ export function encodeFields(fields: unknown[]): string {
 
 /** Returns null when `text` is missing, malformed or of another version. */
 export function decodeFields(text: string | undefined): unknown[] | null {
-  if (text === undefined) {
-    return null;
-  }
-  try {
-    const value: unknown = JSON.parse(text);
-    return Array.isArray(value) && value[0] === FORMAT_VERSION
-      ? value.slice(1)
-      : null;
-  } catch {
-    return null;
-  }
+  const value = text === undefined ? null : parseJson(text);
+  return Array.isArray(value) && value[0] === FORMAT_VERSION
+    ? value.slice(1)
+    : null;
 }
 
 export function isCount(value: unknown): value is number {

@@ -117,6 +117,20 @@ describe('an unreadable record', () => {
   });
 });
 
+describe('an id key of a newer version', () => {
+  it('is not overwritten when its record is saved', () => {
+    const { history, instance } = launchWithCorruption(
+      DAY_ID,
+      'id:d',
+      () => '[2]',
+    );
+
+    history.saveRecord(createRecord('d'));
+
+    expect(instance.getString('id:d')).toBe('[2]');
+  });
+});
+
 describe('a summary', () => {
   it.each([
     ['a negative count', '[1,3,0', '[1,3,-1'],

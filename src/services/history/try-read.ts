@@ -6,8 +6,3 @@ export function tryRead<T>(read: () => T, fallback: T): T {
     return fallback;
   }
 }
-
-/** Ignores a failure of `write`, which must store derived data only. */
-export function tryWrite(write: () => void): void {
-  tryRead(write, undefined);
-}
