@@ -1,11 +1,13 @@
 import moment, { type Moment } from 'moment';
 import type { IsoDate } from '../types';
 
-const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+function padNumber(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
 
 /** Returns today's date in the device's time zone. */
 export function getCurrentDate(): IsoDate {
-  return moment().format(ISO_DATE_FORMAT);
+  return toIsoDate(moment());
 }
 
 /** Returns midnight UTC, so that arithmetic ignores daylight-saving time. */
@@ -13,8 +15,12 @@ export function toMoment(date: IsoDate): Moment {
   return moment.utc(Date.parse(date));
 }
 
+/** Avoids moment's `format`, which is slower and depends on the locale. */
 export function toIsoDate(date: Moment): IsoDate {
-  return date.format(ISO_DATE_FORMAT);
+  const year = padNumber(date.year(), 4);
+  const month = padNumber(date.month() + 1, 2);
+  const day = padNumber(date.date(), 2);
+  return `${year}-${month}-${day}`;
 }
 
 /** Returns null when the date does not exist. `month` is 1 to 12. */

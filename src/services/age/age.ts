@@ -1,6 +1,6 @@
 import { AGE_THRESHOLD } from '../../constants';
 import type { IsoDate } from '../../types';
-import { addYears, toIsoDate, toMoment } from '../../utils';
+import { addDays, addYears, isSameMonthAndDay, toMoment } from '../../utils';
 
 /**
  * Returns the date on which a person born on `birthDate` reaches `age`.
@@ -8,16 +8,25 @@ import { addYears, toIsoDate, toMoment } from '../../utils';
  * pass that person one day early, so a clamped date moves to 1 March.
  */
 export function getBirthday(birthDate: IsoDate, age: number): IsoDate {
-  const birth = toMoment(birthDate);
-  const birthday = birth.clone().add(age, 'years');
-  const isClamped = birthday.date() !== birth.date();
-  return toIsoDate(isClamped ? birthday.add(1, 'day') : birthday);
+  const birthday = addYears(birthDate, age);
+  return isSameMonthAndDay(birthday, birthDate)
+    ? birthday
+    : addDays(birthday, 1);
+}
+
+export function hasReachedAge(
+  birthDate: IsoDate,
+  age: number,
+  currentDate: IsoDate,
+): boolean {
+  return getBirthday(birthDate, age) <= currentDate;
 }
 
 export function getAge(birthDate: IsoDate, currentDate: IsoDate): number {
   const yearCount = toMoment(currentDate).year() - toMoment(birthDate).year();
-  const isBirthdayReached = getBirthday(birthDate, yearCount) <= currentDate;
-  return isBirthdayReached ? yearCount : yearCount - 1;
+  return hasReachedAge(birthDate, yearCount, currentDate)
+    ? yearCount
+    : yearCount - 1;
 }
 
 export function getLatestPassingBirthDate(currentDate: IsoDate): IsoDate {

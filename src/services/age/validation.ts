@@ -1,6 +1,6 @@
 import { MAX_AGE } from '../../constants';
 import type { IsoDate } from '../../types';
-import { getAge } from './age';
+import { hasReachedAge } from './age';
 
 export type BirthDateError = 'birthInFuture' | 'birthTooOld';
 
@@ -13,7 +13,9 @@ export function validateBirthDate(
   if (birthDate > currentDate) {
     return 'birthInFuture';
   }
-  return getAge(birthDate, currentDate) > MAX_AGE ? 'birthTooOld' : null;
+  return hasReachedAge(birthDate, MAX_AGE + 1, currentDate)
+    ? 'birthTooOld'
+    : null;
 }
 
 export function validateExpiryDate(

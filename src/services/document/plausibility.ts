@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../types';
 import { addYears, createIsoDate } from '../../utils';
-import { getAge } from '../age';
+import { hasReachedAge } from '../age';
 
 const MAX_PLAUSIBLE_AGE = 90;
 const MAX_PLAUSIBLE_REMAINING_YEARS = 15;
@@ -9,7 +9,7 @@ export function isPlausibleBirthDate(
   birthDate: IsoDate,
   currentDate: IsoDate,
 ): boolean {
-  return getAge(birthDate, currentDate) <= MAX_PLAUSIBLE_AGE;
+  return !hasReachedAge(birthDate, MAX_PLAUSIBLE_AGE + 1, currentDate);
 }
 
 export function isPlausibleExpiryDate(

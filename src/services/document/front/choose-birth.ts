@@ -76,18 +76,21 @@ function isContradictedByMinorNotice(
   );
 }
 
-function isReliable(labelledDate: FrontDate, earlyDates: FrontDate[]): boolean {
+function isReliable(
+  labelledDate: FrontDate,
+  earlyDates: Set<FrontDate>,
+): boolean {
   return (
     labelledDate.isExact &&
     labelledDate.strength !== 'weak' &&
-    earlyDates.includes(labelledDate)
+    earlyDates.has(labelledDate)
   );
 }
 
 /** Returns the dates with a birth label that chronology does not overrule. */
 function findLabelledDates(
   dates: FrontDate[],
-  earlyDates: FrontDate[],
+  earlyDates: Set<FrontDate>,
   currentDate: IsoDate,
 ): FrontDate[] {
   return dates.filter(
@@ -95,8 +98,8 @@ function findLabelledDates(
       frontDate.label?.role === 'birth' &&
       canBeBirthDate(frontDate, currentDate) &&
       (frontDate.strength === 'inline' ||
-        earlyDates.length === 0 ||
-        earlyDates.includes(frontDate)),
+        earlyDates.size === 0 ||
+        earlyDates.has(frontDate)),
   );
 }
 
@@ -105,7 +108,7 @@ export function chooseBirthDate(
   frontText: FrontText,
   currentDate: IsoDate,
 ): DateField {
-  const earlyDates = findEarlyDates(frontText.dates, currentDate);
+  const earlyDates = new Set(findEarlyDates(frontText.dates, currentDate));
   const labelledDates = findLabelledDates(
     frontText.dates,
     earlyDates,
@@ -113,7 +116,7 @@ export function chooseBirthDate(
   );
   const [birthDate, otherBirthDate] = new Set(getPastDates(labelledDates));
   if (!birthDate) {
-    return createUncertainField(getPastDates(preferExact(earlyDates)));
+    return createUncertainField(getPastDates(preferExact([...earlyDates])));
   }
   if (otherBirthDate) {
     return createUncertainField(getPastDates(labelledDates));
@@ -121,7 +124,7 @@ export function chooseBirthDate(
 
   const rivalDates = findRivalDates(birthDate, frontText.dates, currentDate);
   const alternatives = rivalDates.filter(
-    rival => rival.isExact && earlyDates.includes(rival),
+    rival => rival.isExact && earlyDates.has(rival),
   );
   if (alternatives.length > 0) {
     return createUncertainField([birthDate, ...getPastDates(alternatives)]);

@@ -1,5 +1,6 @@
 import { AGE_THRESHOLD } from '../../../constants';
 import type { DateField, IsoDate } from '../../../types';
+import { validateExpiryDate } from '../../age';
 import { createUncertainField, createValueField } from '../date-field';
 import { isPlausibleExpiryDate } from '../plausibility';
 import {
@@ -26,7 +27,7 @@ function isUnclaimed(
   { birthDate, currentDate }: ExpiryContext,
 ): boolean {
   const { date, label, strength } = frontDate;
-  if (strength === 'inline' || label?.role === 'otherExpiry') {
+  if (strength === 'inline') {
     return false;
   }
   switch (label?.role) {
@@ -34,16 +35,19 @@ function isUnclaimed(
       return !isMatchingAgeLimit(frontDate, birthDate);
     case 'issue':
       return strength === 'weak' || date > currentDate;
+    case 'otherExpiry':
+      return strength === 'weak';
     default:
       return true;
   }
 }
 
-/** True for the 21st birthday on a minor's card, unless it has its own label. */
-function mayBeAgeLimit(date: IsoDate, context: ExpiryContext): boolean {
-  const { birthDate, dates, hasMinorNotice } = context;
+/** True for the 21st birthday, unless the card also prints it as such. */
+function mayBeAgeLimit(
+  date: IsoDate,
+  { birthDate, dates }: ExpiryContext,
+): boolean {
   return (
-    hasMinorNotice &&
     isBirthdayAtAge(date, birthDate, AGE_THRESHOLD) &&
     !dates.some(
       other => other.date === date && other.label?.role === 'ageLimit',
@@ -51,27 +55,21 @@ function mayBeAgeLimit(date: IsoDate, context: ExpiryContext): boolean {
   );
 }
 
-/** Without a label, the latest date that follows the issue date is offered. */
+/** Offers the latest dates that no other label claims. */
 function inferExpiryDate(context: ExpiryContext): DateField {
-  const { currentDate, dates } = context;
-  const issueDate = getLatestDate(
-    getDates(dates.filter(({ label }) => label?.role === 'issue')).filter(
-      date => date <= currentDate,
-    ),
+  const { birthDate, currentDate, dates } = context;
+  const issueDates = dates.filter(
+    other => other.label?.role === 'issue' && !isUnclaimed(other, context),
   );
+  const issueDate = getLatestDate(getDates(issueDates)) ?? birthDate;
   const options = dates.filter(
-    frontDate =>
-      isUnclaimed(frontDate, context) &&
-      (!issueDate || frontDate.date > issueDate),
+    other => other.date > issueDate && isUnclaimed(other, context),
   );
   const latestDate = getLatestDate(getDates(options));
-  const latestExactDate = getLatestDate(getDates(preferExact(options)));
-  if (
-    latestDate &&
-    isBirthdayAtAge(latestDate, context.birthDate, AGE_THRESHOLD)
-  ) {
+  if (latestDate && isBirthdayAtAge(latestDate, birthDate, AGE_THRESHOLD)) {
     return createUncertainField(getDates(options));
   }
+  const latestExactDate = getLatestDate(getDates(preferExact(options)));
   return createUncertainField(
     getDates(options).filter(
       date =>
@@ -82,27 +80,30 @@ function inferExpiryDate(context: ExpiryContext): DateField {
 
 /** Returns the dates that could be the expiry in place of `labelledDate`. */
 function findRivalDates(
-  labelledDate: FrontDate,
+  { date: expiryDate, strength }: FrontDate,
   context: ExpiryContext,
 ): FrontDate[] {
-  const { date: expiryDate, strength } = labelledDate;
-  const isInline = strength === 'inline';
-  const isLabelDoubtful = !isInline && mayBeAgeLimit(expiryDate, context);
-  return context.dates.filter(other => {
-    const isSwappable = !isInline && other.strength === 'nearby';
-    return (
-      other.date !== expiryDate &&
-      (isUnclaimed(other, context) ||
-        (isSwappable && !isMatchingAgeLimit(other, context.birthDate))) &&
-      (other.date > expiryDate ||
-        isLabelDoubtful ||
-        other.label?.role === 'otherExpiry') &&
-      !isBirthdayAtAge(other.date, context.birthDate, AGE_THRESHOLD)
+  const { birthDate, dates } = context;
+  if (strength === 'inline') {
+    return dates.filter(
+      other =>
+        other.date > expiryDate &&
+        isUnclaimed(other, context) &&
+        !isBirthdayAtAge(other.date, birthDate, AGE_THRESHOLD),
     );
-  });
+  }
+  if (mayBeAgeLimit(expiryDate, context)) {
+    return dates.filter(other => isUnclaimed(other, context));
+  }
+  // An issue date after the expiry means that the two labels are swapped.
+  return dates.filter(
+    other =>
+      other.date > expiryDate &&
+      (isUnclaimed(other, context) || other.label?.role === 'issue'),
+  );
 }
 
-/** A date paired by position could be the issue date or the age limit. */
+/** A date paired by position could be an issue, visitor or age date. */
 function isPairingSupported(
   { date: expiryDate, strength }: FrontDate,
   context: ExpiryContext,
@@ -113,11 +114,18 @@ function isPairingSupported(
   const isAfterIssue =
     expiryDate > context.currentDate ||
     context.dates.some(({ date, isExact }) => isExact && date < expiryDate);
-  return isAfterIssue && !mayBeAgeLimit(expiryDate, context);
+  const hasDetachedVisitorDate = context.dates.some(
+    other => other.label?.role === 'otherExpiry' && other.strength !== 'inline',
+  );
+  return (
+    isAfterIssue &&
+    !hasDetachedVisitorDate &&
+    !mayBeAgeLimit(expiryDate, context)
+  );
 }
 
 function isReliable(labelledDate: FrontDate, context: ExpiryContext): boolean {
-  const { currentDate, dates, unpairedLabels } = context;
+  const { birthDate, currentDate, dates, unpairedLabels } = context;
   const hasUnreadExpiry = unpairedLabels.some(
     ({ role }) => role === 'expiry' || role === 'otherExpiry',
   );
@@ -128,6 +136,7 @@ function isReliable(labelledDate: FrontDate, context: ExpiryContext): boolean {
     labelledDate.isExact &&
     !hasUnreadExpiry &&
     !isIssuedLater &&
+    validateExpiryDate(labelledDate.date, birthDate) === null &&
     isPairingSupported(labelledDate, context) &&
     isPlausibleExpiryDate(labelledDate.date, currentDate)
   );
@@ -142,7 +151,9 @@ export function chooseExpiryDate(
   const [birthDate] = birthDates;
   const birthDateSet = new Set(birthDates);
   const dates = frontText.dates.filter(
-    ({ date, pastDate }) => date > birthDate && !birthDateSet.has(pastDate),
+    ({ date, pastDate, strength }) =>
+      !birthDateSet.has(pastDate) &&
+      (date > birthDate || strength === 'inline'),
   );
   const context = { ...frontText, dates, birthDate, currentDate };
   const labelledDates = dates.filter(({ label }) => label?.role === 'expiry');

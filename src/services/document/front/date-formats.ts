@@ -37,11 +37,15 @@ const NO_DIGIT_AFTER = '(?!\\d)';
 
 const ANY_MONTH = MONTH_PREFIXES.flat().join('|');
 const DAY = `${NO_DIGIT_BEFORE}(\\d\\d?)`;
+/** One digit is a whole day only when nothing before it can be its tens. */
+const EXACT_DAY = `${NO_DIGIT_BEFORE}(\\d\\d|(?<!${OCR_DIGIT}|\\d )\\d)`;
 const GAP = '[ ./,-]{0,3}';
+/** The slash between two languages, which OCR also reads as 1, 7, I or L. */
+const LANGUAGE_GAP = '[ ./17IL-]{0,3}';
 /** AUG, AUGUST, AUG/AOUT, or MAA/MAR with another language first. */
-const MONTH_NAME = `(?:[A-Z]{3,4} ?/ ?)??(${ANY_MONTH})[A-Z]{0,6}(?:${GAP}[A-Z]{3,5})?`;
+const MONTH_NAME = `(?:[A-Z]{3,4} ?/ ?)??(${ANY_MONTH})[A-Z]{0,6}(?:${LANGUAGE_GAP}[A-Z]{3,5})?`;
 /** Stricter, because two digits after a street name are common. */
-const MONTH_ABBREVIATION = `(${ANY_MONTH})[ST]?(?:${GAP}(?:${ANY_MONTH})[ST]?)?`;
+const MONTH_ABBREVIATION = `(${ANY_MONTH})[ST]?(?:${LANGUAGE_GAP}(?:${ANY_MONTH})[ST]?)?`;
 
 const OCR_PAIR = `(${OCR_DIGIT}{2})`;
 const OCR_YEAR = `((?:[1IL]9|[2Z][0O])${OCR_DIGIT}{2})`;
@@ -74,7 +78,7 @@ export const DATE_FORMATS: DateFormat[] = [
   // 1990/01/15, 1990-01-15
   defineExact(YEAR_FIRST, `${YEAR}${SEPARATOR}${PAIR}${SEPARATOR}${PAIR}`),
   // 15 JAN 1990, 01 AUG/AOUT 1990
-  defineExact(DAY_FIRST, `${DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}`),
+  defineExact(DAY_FIRST, `${EXACT_DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}`),
   // 1990-JAN-15
   defineExact(YEAR_FIRST, `${YEAR}${GAP}${MONTH_NAME}${GAP}${PAIR}`),
   // JAN 15, 1990
@@ -101,7 +105,10 @@ export const DATE_FORMATS: DateFormat[] = [
   defineInexact(YEAR_FIRST, `${YEAR}${LOST_SEPARATOR}${PAIR}/${PAIR}`),
   defineInexact(YEAR_FIRST, `${YEAR}/${PAIR}${LOST_SEPARATOR}${PAIR}`),
   // O1 JAN 199O, 15) JAN 1990
-  defineInexact(DAY_FIRST, `${OCR_PAIR}\\W{1,2}${MONTH_NAME}${GAP}${OCR_YEAR}`),
+  defineInexact(
+    DAY_FIRST,
+    `(${OCR_DIGIT}?\\d|\\d${OCR_DIGIT})\\W{0,2}${MONTH_NAME}${GAP}${OCR_YEAR}`,
+  ),
   // 01-15-90, 15 JAN/JAN 90
   defineExact(
     MONTH_FIRST,
@@ -109,7 +116,7 @@ export const DATE_FORMATS: DateFormat[] = [
   ),
   defineExact(
     DAY_FIRST,
-    `${DAY}${GAP}${MONTH_ABBREVIATION}${GAP}${PAIR}${NO_DIGIT_AFTER}`,
+    `${EXACT_DAY}${GAP}${MONTH_ABBREVIATION}${GAP}${PAIR}${NO_DIGIT_AFTER}`,
   ),
   // O1-15.90
   defineInexact(

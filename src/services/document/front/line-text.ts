@@ -36,6 +36,9 @@ export function extractTokens<Token>(
       tokens.push(token);
       maskedText += text.slice(maskedText.length, match.index);
       maskedText += mask.repeat(match[0].length);
+    } else {
+      // A rejected match may overlap a valid one.
+      pattern.lastIndex = match.index + 1;
     }
   }
   return { tokens, maskedText: maskedText + text.slice(maskedText.length) };

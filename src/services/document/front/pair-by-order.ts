@@ -81,10 +81,17 @@ export function pairWithinLines(
   return groupIntoRuns(labels, dates, 0).flatMap(pairRun);
 }
 
-/** Relies on the recognizer's reading order, for frames without bounds. */
+/**
+ * Relies on the recognizer's reading order, for frames without bounds. When
+ * both a label and a date are left over, every pairing may be shifted by one.
+ */
 export function pairAcrossLines(
   labels: Label[],
   dates: PrintedDate[],
 ): Pairing[] {
-  return groupIntoRuns(labels, dates, MAX_LINE_DISTANCE).flatMap(pairRun);
+  const runs = groupIntoRuns(labels, dates, MAX_LINE_DISTANCE);
+  const pairings = runs.flatMap(pairRun);
+  return pairings.length < Math.min(labels.length, dates.length)
+    ? pairings.map(pairing => ({ ...pairing, strength: 'weak' }))
+    : pairings;
 }

@@ -14,8 +14,16 @@ import type {
   Span,
 } from './tokens';
 
+const DAMAGED_DATE = /^.{0,6}\d.{0,3}[/-].{0,3}\d/;
+
 function hasBounds(line: TextLine): line is BoundedLine {
   return line.bounds !== undefined;
+}
+
+/** True when the remains of a date follow `label`, so no other date is its. */
+function hasDamagedValue(label: Label, lines: TextLine[]): boolean {
+  const text = lines[label.lineIndex]?.text ?? '';
+  return DAMAGED_DATE.test(text.slice(label.end));
 }
 
 function getUnpaired<Token extends Span>(
@@ -34,7 +42,9 @@ function pairLabels(
   lines: TextLine[],
 ): Pairing[] {
   const linePairings = pairWithinLines(labels, dates);
-  const remainingLabels = getUnpaired(labels, linePairings);
+  const remainingLabels = getUnpaired(labels, linePairings).filter(
+    label => !hasDamagedValue(label, lines),
+  );
   const remainingDates = getUnpaired(dates, linePairings);
   return linePairings.concat(
     lines.every(hasBounds)
