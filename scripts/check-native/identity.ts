@@ -35,9 +35,9 @@ export const identityChecks: Checks = {
   },
 
   // The versionCode has two digits each for minor and patch.
-  'The version in package.json converts to an Android versionCode': () => {
+  'The version in app.json converts to an Android versionCode': () => {
     const { version }: { version: string } = JSON.parse(
-      readText('package.json'),
+      readText('app.json'),
     );
     assert.match(version, /^\d+\.\d{1,2}\.\d{1,2}$/);
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { layoutStyles, Screen, Typography } from '../../components';
 import { SPACING } from '../../themes';
 import { CheckingGroup } from './CheckingGroup';
