@@ -148,6 +148,16 @@ describe('createFrameAgreement', () => {
     );
   });
 
+  it('keeps the birth date confirmed after a frame of an unrelated card', () => {
+    const agreedScan = addFrames(
+      createFrame(OTHER_BIRTH),
+      createFrame(BIRTH),
+      createFrame(BIRTH),
+    );
+
+    expect(agreedScan?.result.birthDate).toEqual(BIRTH);
+  });
+
   it('forgets a frame after 60 others', () => {
     const otherFrames = Array.from({ length: 60 }, () =>
       createFrame(OTHER_BIRTH),

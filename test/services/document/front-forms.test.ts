@@ -152,6 +152,24 @@ describe('parseTextFrame with printed dates', () => {
     );
   });
 
+  it('confirms a month name beside a day-first numeric date', () => {
+    expect(parseLines('DOB 11 JAN 1990', 'EXP 25/03/2030')?.birthDate).toEqual(
+      createConfirmed('1990-01-11'),
+    );
+  });
+
+  it('confirms a month-first date beside a month name', () => {
+    expect(parseLines('DOB 01/11/1990', 'EXP 25 MAR 2030')?.birthDate).toEqual(
+      createConfirmed('1990-01-11'),
+    );
+  });
+
+  it('does not confirm a birth year that is cut after 19', () => {
+    expect(parseLines('DOB 01/15/19')?.birthDate).toEqual(
+      createUnconfirmed('2019-01-15'),
+    );
+  });
+
   it('does not confirm a two-digit year beside a four-digit year', () => {
     expect(parseLines('DOB 01/15/1990', 'EXP 03/20/30')?.expiryDate).toEqual(
       createUnconfirmed('2030-03-20'),

@@ -4,6 +4,7 @@ import {
   createConfirmed,
   createUnconfirmed,
   CURRENT_DATE,
+  EMPTY_FIELD,
   parseLines,
 } from './helpers';
 
@@ -73,6 +74,38 @@ describe('parseTextFrame with bounds', () => {
     expect(result?.expiryDate).toEqual(createUnconfirmed('2030-03-20'));
   });
 
+  it('does not pair a label with a date to its left', () => {
+    const result = parsePositionedLines(
+      ['DOB 01/15/1990', 0, 0],
+      ['03/20/2030', 0, 100],
+      ['EXP', 110, 100],
+    );
+
+    expect(result?.expiryDate).toEqual(createUnconfirmed('2030-03-20'));
+  });
+
+  it('gives a label only its closest date', () => {
+    expect(
+      parsePositionedLines(
+        ['DOB 01/15/1990', 0, 0],
+        ['EXP', 0, 100],
+        ['03/20/2030', 40, 100],
+        ['03/20/2022', 0, 124],
+      ),
+    ).toEqual(EXPECTED);
+  });
+
+  it('gives a date only its closest label', () => {
+    const result = parsePositionedLines(
+      ['DOB 01/15/1990', 0, 0],
+      ['EXP', 0, 100],
+      ['ISS', 0, 124],
+      ['03/20/2022', 40, 124],
+    );
+
+    expect(result?.expiryDate).toEqual(EMPTY_FIELD);
+  });
+
   it('does not pair a label with the next row when its own value is damaged', () => {
     const result = parsePositionedLines(
       ['DOB 01/15/1990', 0, 0],
@@ -120,6 +153,38 @@ describe('parseTextFrame without bounds', () => {
   it('does not confirm a date that either of two labels could own', () => {
     expect(
       parseLines('DOB 01/15/1990', 'ISS EXP 03/20/2030')?.expiryDate,
+    ).toEqual(createUnconfirmed('2030-03-20'));
+  });
+
+  it('does not confirm a date that is several lines after its label', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'EXP', 'CLASS D', '03/20/2030')?.expiryDate,
+    ).toEqual(createUnconfirmed('2030-03-20'));
+  });
+
+  it('does not confirm a past date that is far along the line from its label', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'EXP CLASS D END NONE 03/20/2022')
+        ?.expiryDate,
+    ).toEqual(createUnconfirmed('2022-03-20'));
+  });
+
+  it('keeps two expiry labels on one line apart', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'EXP 03/20/2020 EXP 03/20/2030')?.expiryDate,
+    ).toEqual(createCandidates('2020-03-20', '2030-03-20'));
+  });
+
+  it('offers a past date that a shifted pairing gives to the issue label', () => {
+    expect(
+      parseLines('03/20/2018', 'ISS', '03/20/2026', 'EXP', 'DOB 01/15/1990')
+        ?.expiryDate,
+    ).toEqual(createUnconfirmed('2026-03-20'));
+  });
+
+  it('offers a future date that follows the issue label', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'ISS', '03/20/2030')?.expiryDate,
     ).toEqual(createUnconfirmed('2030-03-20'));
   });
 

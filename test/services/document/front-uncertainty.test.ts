@@ -47,6 +47,35 @@ describe('parseTextFrame with an uncertain birth date', () => {
     ).toEqual(createUnconfirmed('1990-01-15'));
   });
 
+  it('keeps the birth date confirmed beside an unlabelled issue date on a birthday', () => {
+    expect(
+      parseLines('DOB 01/15/1990', '01/15/2022', 'EXP 01/15/2030')?.birthDate,
+    ).toEqual(createConfirmed('1990-01-15'));
+  });
+
+  it('prefers an intact unlabelled date to a damaged one', () => {
+    expect(
+      parseLines('01/15/1990', '01/15/98', 'EXP 03/20/2030')?.birthDate,
+    ).toEqual(createUnconfirmed('1990-01-15'));
+  });
+
+  it('offers a damaged unlabelled date when there is no other', () => {
+    expect(parseLines('01151990', 'EXP 03/20/2030')?.birthDate).toEqual(
+      createUnconfirmed('1990-01-15'),
+    );
+  });
+
+  it('does not take a recent date for the birth date beside a distant expiry', () => {
+    expect(parseLines('03/20/2022', 'EXP 03/20/2050')).toBeNull();
+  });
+
+  it("offers a child's birth date from the line after its label", () => {
+    expect(
+      parseLines('Date of birth', '3 FEB 2020', 'Expires 1 MAY 2029')
+        ?.birthDate,
+    ).toEqual(createUnconfirmed('2020-02-03'));
+  });
+
   it('does not read a two-digit future date as a birth date', () => {
     expect(parseLines('DOB 04-11-30', 'ISS 04-11-24')).toBeNull();
   });
@@ -182,6 +211,49 @@ describe('parseTextFrame with an uncertain expiry', () => {
       parseLines('DOB 01/15/1990', 'Expires On 03/20/2022 03/20/2030')
         ?.expiryDate,
     ).toEqual(createCandidates('2022-03-20', '2030-03-20'));
+  });
+
+  it('offers a later unlabelled date beside one paired by position', () => {
+    expect(
+      parseLines('DOB 01/15/1990', '03/20/2030', 'EXP', '03/20/2022')
+        ?.expiryDate,
+    ).toEqual(createCandidates('2022-03-20', '2030-03-20'));
+  });
+
+  it('offers an earlier unlabelled date when the expiry label precedes the 21st birthday', () => {
+    expect(
+      parseLines('DOB 04/11/2008', '06/01/2026', 'EXP', '04/11/2029')
+        ?.expiryDate,
+    ).toEqual(createCandidates('2026-06-01', '2029-04-11'));
+  });
+
+  it('offers the latest intact date beside a later damaged one', () => {
+    expect(
+      parseLines('DOB 01/15/1990', '03/20/2024', '0320/2026')?.expiryDate,
+    ).toEqual(createCandidates('2024-03-20', '2026-03-20'));
+  });
+
+  it.each([
+    ['an earlier unlabelled date', '06/01/2022'],
+    ['an unlabelled 21st birthday', '04/11/2029'],
+  ])('keeps a labelled expiry confirmed beside %s', (_name, otherDate) => {
+    expect(
+      parseLines(otherDate, 'DOB 04/11/2008', 'EXP 06/01/2026')?.expiryDate,
+    ).toEqual(createConfirmed('2026-06-01'));
+  });
+
+  it('does not confirm an expiry beside a visitor label without a date', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'Expires 05/06/2030', 'TEMP. VISITOR')
+        ?.expiryDate,
+    ).toEqual(createUnconfirmed('2030-05-06'));
+  });
+
+  it('confirms a past date on the next line when an issue date precedes it', () => {
+    expect(
+      parseLines('DOB 01/15/1990', 'ISS 03/20/2014', 'EXP', '03/20/2022')
+        ?.expiryDate,
+    ).toEqual(createConfirmed('2022-03-20'));
   });
 
   it('does not offer a date that precedes the issue date', () => {

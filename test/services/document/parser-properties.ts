@@ -117,12 +117,10 @@ export const textFrameProperty = fc.property(
   frameTextArbitrary,
   fc.array(boundsArbitrary),
   (frameText, allBounds) => {
-    const lines = frameText
-      .split('\n')
-      .map((text, index) => ({
-        text,
-        bounds: allBounds[index % allBounds.length],
-      }));
+    const lines = frameText.split('\n').map((text, index) => ({
+      text,
+      bounds: allBounds[index % allBounds.length],
+    }));
     const result = parseTextFrame(lines, CURRENT_DATE);
     if (!result) {
       return true;

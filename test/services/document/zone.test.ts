@@ -192,6 +192,36 @@ describe('parseTextFrame with a machine-readable zone', () => {
     expect(parseLines(...createPassportZone(DATES), ...otherZone)).toBeNull();
   });
 
+  it('returns null for two documents of one person', () => {
+    const oldZone = createPassportZone({ ...DATES, expiryDate: '2021-05-20' });
+
+    expect(parseLines(...createPassportZone(DATES), ...oldZone)).toBeNull();
+  });
+
+  it('prefers the reading whose expiry check digit holds', () => {
+    expect(
+      parseLines(
+        createDataLine('8506128F3705205'),
+        createDataLine('8506128F3105205'),
+      ),
+    ).toEqual(EXPECTED);
+  });
+
+  it.each([
+    ['an adult year', '12 JUN 1986'],
+    ['another day', '20 MAY 2011'],
+  ])(
+    'keeps the zone confirmed when the printed birth date has %s',
+    (_name, printedDate) => {
+      expect(
+        parseLines(
+          `Date of birth ${printedDate}`,
+          ...createPassportZone(DATES),
+        ),
+      ).toEqual(EXPECTED);
+    },
+  );
+
   it('returns null for two documents when one has a failed check digit', () => {
     const otherZone = createPassportZone({
       birthDate: '2010-02-03',
