@@ -11,6 +11,7 @@ import {
   ErrorBoundary,
   LifecycleTasks,
   PreferencesProvider,
+  SheetHost,
   showToast,
   ToastHost,
 } from './src/components';
@@ -47,7 +48,9 @@ export default function App({ services }: AppProps): ReactElement {
             <PersistGate persistor={persistor}>
               <PreferencesProvider>
                 <ErrorBoundary renderFallback={renderCrashMessage}>
-                  <RootNavigator />
+                  <SheetHost>
+                    <RootNavigator />
+                  </SheetHost>
                 </ErrorBoundary>
                 <ToastHost />
                 <LifecycleTasks />

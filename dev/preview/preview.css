@@ -24,9 +24,7 @@ body {
   background: #2e302e;
 }
 
-/* The phone, and the element that react-native-web appends for each modal. */
-#phone,
-body > div:has([aria-modal]) {
+#phone {
   position: absolute;
   top: var(--phone-top);
   left: var(--phone-left);
@@ -35,11 +33,20 @@ body > div:has([aria-modal]) {
   height: var(--phone-height);
   overflow: hidden;
   border-radius: var(--phone-radius);
-  transform: translateZ(0);
 }
 
 #phone * {
   scrollbar-width: none;
+}
+
+.camera-picture {
+  flex: 1;
+  background: radial-gradient(circle at 50% 32%, #6b5f4e, #2b261f 45%, #12100d);
+}
+
+/* The default of React Native's layout engine. */
+#phone svg {
+  flex-shrink: 0;
 }
 
 #phone input {
@@ -52,7 +59,8 @@ body > div:has([aria-modal]) {
   display: grid;
   gap: 12px;
   box-sizing: border-box;
-  max-width: 400px;
+  grid-template-columns: minmax(0, 1fr);
+  width: min(400px, 100vw);
   padding: 20px;
   color: #fff;
   color-scheme: dark;

@@ -1,6 +1,6 @@
-import type { Driver } from './driver';
+import type { TourDriver } from './tour';
 
-export async function tourFirstLaunch(app: Driver): Promise<void> {
+export async function tourFirstLaunch(app: TourDriver): Promise<void> {
   await app.capture('notice');
   await app.press('notice.accept');
   await app.capture('check-first-day');
@@ -9,7 +9,7 @@ export async function tourFirstLaunch(app: Driver): Promise<void> {
   await app.press('tabs.Check', 'tab');
 }
 
-export async function tourCameraStates(app: Driver): Promise<void> {
+export async function tourCameraStates(app: TourDriver): Promise<void> {
   await app.clickControl('Leave the permission prompt open');
   await app.press('check.scanBarcode');
   await app.capture('camera-request');
@@ -30,7 +30,7 @@ export async function tourCameraStates(app: Driver): Promise<void> {
   await app.press('common.close');
 }
 
-export async function tourResults(app: Driver): Promise<void> {
+export async function tourResults(app: TourDriver): Promise<void> {
   const samples = {
     'result-pass': 'Adult licence',
     'result-no-expiry': 'Birthday licence, no expiry',
@@ -55,7 +55,7 @@ export async function tourResults(app: Driver): Promise<void> {
   await app.advanceClock(5000);
 }
 
-export async function tourTextScan(app: Driver): Promise<void> {
+export async function tourTextScan(app: TourDriver): Promise<void> {
   await app.press('check.scanFront');
   await app.capture('text-searching');
   await app.advanceClock(15_000);
@@ -75,7 +75,7 @@ export async function tourTextScan(app: Driver): Promise<void> {
   await app.press('common.close');
 }
 
-export async function tourManualEntry(app: Driver): Promise<void> {
+export async function tourManualEntry(app: TourDriver): Promise<void> {
   await app.press('check.enterManually');
   await app.capture('manual-empty');
   await app.fill('dates.birth', '07141998');
@@ -84,7 +84,7 @@ export async function tourManualEntry(app: Driver): Promise<void> {
   await app.press('common.back');
 }
 
-export async function tourContinuousScan(app: Driver): Promise<void> {
+export async function tourContinuousScan(app: TourDriver): Promise<void> {
   await app.press('tabs.Settings', 'tab');
   await app.press('settings.continuousScan', 'switch');
   await app.press('tabs.Check', 'tab');
@@ -96,7 +96,7 @@ export async function tourContinuousScan(app: Driver): Promise<void> {
   await app.press('common.close');
 }
 
-export async function tourCrash(app: Driver): Promise<void> {
+export async function tourCrash(app: TourDriver): Promise<void> {
   await app.clickControl('Crash the result screen');
   await app.press('check.scanBarcode');
   await app.clickControl('Adult licence');

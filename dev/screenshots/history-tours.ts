@@ -1,6 +1,6 @@
-import type { Driver } from './driver';
+import type { TourDriver } from './tour';
 
-export async function tourCheck(app: Driver): Promise<void> {
+export async function tourCheck(app: TourDriver): Promise<void> {
   await app.clickControl('Load sample history');
   await app.capture('check');
   await app.press('lastCheck.change');
@@ -8,7 +8,7 @@ export async function tourCheck(app: Driver): Promise<void> {
   await app.press('common.cancel');
 }
 
-export async function tourEmptyFilter(app: Driver): Promise<void> {
+export async function tourEmptyFilter(app: TourDriver): Promise<void> {
   await app.press('tabs.Reports', 'tab');
   await app.press('reports.filters.denied', 'radio');
   await app.scrollToText('reports.emptyFilter.text');
@@ -16,7 +16,7 @@ export async function tourEmptyFilter(app: Driver): Promise<void> {
   await app.press('tabs.Check', 'tab');
 }
 
-export async function tourReports(app: Driver): Promise<void> {
+export async function tourReports(app: TourDriver): Promise<void> {
   await app.press('tabs.Reports', 'tab');
   await app.capture('reports-today');
   await app.press('reports.ranges.month', 'radio');
@@ -36,7 +36,7 @@ export async function tourReports(app: Driver): Promise<void> {
   await app.press('common.cancel');
 }
 
-export async function tourSettings(app: Driver): Promise<void> {
+export async function tourSettings(app: TourDriver): Promise<void> {
   await app.press('tabs.Settings', 'tab');
   await app.capture('settings');
   await app.scrollToText('settings.clearHistory');
@@ -52,7 +52,7 @@ export async function tourSettings(app: Driver): Promise<void> {
   await app.press('tabs.Check', 'tab');
 }
 
-export async function tourClockWarning(app: Driver): Promise<void> {
+export async function tourClockWarning(app: TourDriver): Promise<void> {
   await app.page.clock.setSystemTime('2025-06-01T12:00:00');
   await app.page.reload();
   await app.capture('check-clock-warning');

@@ -1,8 +1,10 @@
 // Captures every screen and state: npm run screenshots [-- profile ...]
 import path from 'node:path';
 import type { Browser } from 'playwright-core';
-import { RELEASE_DATE } from '../../src/constants';
+import { LANGUAGES, RELEASE_DATE } from '../../src/constants';
 import type { Appearance, Language } from '../../src/types';
+import { createDriver } from '../preview/driver';
+import { createSamplePdfHtml } from '../preview/sample-pdf';
 import { runWithPreview } from '../preview/server';
 import {
   tourCameraStates,
@@ -13,7 +15,6 @@ import {
   tourResults,
   tourTextScan,
 } from './capture-tours';
-import { createDriver } from './driver';
 import {
   tourCheck,
   tourClockWarning,
@@ -21,7 +22,6 @@ import {
   tourReports,
   tourSettings,
 } from './history-tours';
-import { renderPdfs } from './pdf';
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const ANIMATION_TIMEOUT_MS = 450;
@@ -103,19 +103,33 @@ async function captureProfile(
   await page.goto(`${url}?fontScale=${profile.fontScale ?? 1}`);
 
   let screenshotCount = 0;
-  const driver = createDriver(page, profile.language, async name => {
+  async function capture(name: string): Promise<void> {
     screenshotCount += 1;
     const fileName = `${String(screenshotCount).padStart(2, '0')}-${name}.png`;
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await page
       .locator('#phone')
       .screenshot({ path: path.join(OUTPUT_DIRECTORY, profileName, fileName) });
-  });
+  }
+  const driver = { ...createDriver(page, profile.language), capture };
   for (const runTour of TOURS) {
     await runTour(driver);
   }
   await page.close();
   console.log(`${profileName}: ${screenshotCount} screenshots`);
+}
+
+async function printPdfs(browser: Browser): Promise<void> {
+  const page = await browser.newPage();
+  for (const language of LANGUAGES) {
+    for (const range of ['today', 'week', 'month'] as const) {
+      await page.setContent(createSamplePdfHtml(range, language));
+      await page.pdf({
+        path: path.join(OUTPUT_DIRECTORY, 'pdf', `${language}-${range}.pdf`),
+        preferCSSPageSize: true,
+      });
+    }
+  }
 }
 
 const requestedNames = process.argv.slice(2);
@@ -127,6 +141,6 @@ runWithPreview('dev', async (browser, url) => {
   for (const profile of profiles) {
     await captureProfile(browser, url, profile);
   }
-  await renderPdfs(browser, path.join(OUTPUT_DIRECTORY, 'pdf'));
+  await printPdfs(browser);
   console.log(`Written to ${OUTPUT_DIRECTORY}`);
 });

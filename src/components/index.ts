@@ -26,5 +26,6 @@ export * from './records/ChangeDecisionSheet';
 export * from './records/LastCheckCard';
 export * from './sheets/ModalSheet';
 export * from './sheets/PickerSheet';
+export * from './sheets/SheetHost';
 export * from './sheets/SheetPanel';
 export * from './texts/Typography';

@@ -1,6 +1,6 @@
 import type { IsoDate, Language } from '../types';
 
-const LOCALES: Record<Language, string> = {
+export const LOCALES: Record<Language, string> = {
   en: 'en-US',
   es: 'es-US',
   fr: 'fr-CA',
@@ -77,7 +77,8 @@ export function createFormatters(
     formatPeriod,
     formatTime: createdAt =>
       formatUtc(Date.parse(`${createdAt.slice(0, 19)}Z`), 'time'),
-    formatHour: hour => formatUtc(Date.UTC(2000, 0, 1, hour), 'hour'),
+    formatHour: hour =>
+      formatUtc(Date.UTC(2000, 0, 1, hour), uses24HourClock ? 'time' : 'hour'),
     formatNumber: value => numberFormat.format(value),
   };
 }

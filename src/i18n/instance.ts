@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import { AGE_THRESHOLD, LANGUAGES, MAX_AGE } from '../constants';
 import type { Language, Settings } from '../types';
+import { LOCALES } from './formatters';
 import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
@@ -33,7 +34,7 @@ export function resolveLanguage(
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
-    lng: language,
+    lng: LOCALES[language],
     resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
     interpolation: {

@@ -4,9 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { SIZES, useTheme } from '../themes';
 
-/** How far the center button rises above the bar's top edge. */
-const BUTTON_RISE = 26;
-const NOTCH_DEPTH = SIZES.tabBarOverlap - BUTTON_RISE - 3;
+const NOTCH_DEPTH = 41;
 const CURVE_HEIGHT = NOTCH_DEPTH + 2;
 
 /** Returns the bar's top edge, with a notch around the center button. */
@@ -37,7 +35,7 @@ export function TabBarBackground(): ReactElement {
 const styles = StyleSheet.create({
   background: {
     position: 'absolute',
-    top: BUTTON_RISE,
+    top: SIZES.tabBarOverlap,
     right: 0,
     bottom: 0,
     left: 0,

@@ -7,8 +7,8 @@ export const SIZES = {
   button: 60,
   resultButton: 68,
   maxContentWidth: 600,
-  /** How far the tab bar, with its raised button, overlaps a tab screen. */
-  tabBarOverlap: 70,
+  /** How far the tab bar's center button rises over a tab screen. */
+  tabBarOverlap: 26,
 };
 
 export const DURATIONS = { press: 150, enter: 220 };

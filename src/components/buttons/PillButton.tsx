@@ -47,7 +47,7 @@ export function PillButton({
     >
       {Icon && <Icon size={20} color={colors[foreground]} />}
       <Typography
-        variant={isSmall ? 'body' : 'button'}
+        variant={isSmall ? 'control' : 'button'}
         weight="bold"
         color={colors[foreground]}
         isCentered

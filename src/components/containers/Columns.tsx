@@ -12,11 +12,16 @@ export function Columns({
   gap = SPACING.gap,
   children,
 }: ColumnsProps): ReactElement {
-  const minWidth = `${Math.floor(100 / Children.count(children))}%` as const;
+  const columns = Children.toArray(children);
+  // Just under 100% in total, so that rounding cannot wrap the last column.
+  const minWidth = `${99.8 / columns.length}%` as const;
   return (
     <View style={[styles.row, { margin: -gap / 2 }]}>
-      {Children.map(children, child => (
-        <View style={[styles.column, { minWidth, padding: gap / 2 }]}>
+      {columns.map((child, index) => (
+        <View
+          key={index}
+          style={[styles.column, { minWidth, padding: gap / 2 }]}
+        >
           {child}
         </View>
       ))}

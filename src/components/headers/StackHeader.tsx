@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../hooks';
 import { SIZES, SPACING } from '../../themes';
 import { RoundButton } from '../buttons/RoundButton';
 import { layoutStyles } from '../containers/layout-styles';
@@ -17,6 +18,7 @@ interface StackHeaderProps {
 export function StackHeader({ title, exit }: StackHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={[layoutStyles.content, styles.header]}>
       <RoundButton
@@ -32,7 +34,7 @@ export function StackHeader({ title, exit }: StackHeaderProps): ReactElement {
       >
         {title}
       </Typography>
-      <View style={styles.spacer} />
+      {!isTextLarge && <View style={styles.spacer} />}
     </View>
   );
 }
@@ -41,10 +43,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.tiny,
     paddingVertical: SPACING.small,
   },
-  title: { flexGrow: 1 },
-  // Centers the title, and gives up its width to a title that needs it.
-  spacer: { width: SIZES.touchTarget, flexShrink: 1000 },
+  title: { flexGrow: 1, paddingHorizontal: SPACING.tiny },
+  // Balances the button, so that the title is centered.
+  spacer: { width: SIZES.touchTarget },
 });

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   },
   chip: {
     alignItems: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: 9,
     borderRadius: RADIUS.pill,
   },

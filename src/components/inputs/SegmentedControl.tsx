@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string>({
               ]}
             >
               <Typography
+                variant="control"
                 weight={isSelected ? 'bold' : 'medium'}
                 color={isSelected ? colors.background : colors.secondaryText}
               >
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: '33%',
+    minWidth: '30%',
     minHeight: SIZES.touchTarget,
     padding: SPACING.tiny,
     borderRadius: RADIUS.pill,

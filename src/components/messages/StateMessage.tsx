@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsCompact } from '../../hooks';
+import { useIsCompact, useIsTextLarge } from '../../hooks';
 import { SPACING, useTheme } from '../../themes';
 import { IconBadge } from '../images/IconBadge';
 import { Typography } from '../texts/Typography';
@@ -20,9 +20,12 @@ export function StateMessage({
 }: StateMessageProps): ReactElement {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.message}>
-      <IconBadge icon={icon} size={isCompact ? 64 : 96} color={colors.text} />
+      {!isTextLarge && (
+        <IconBadge icon={icon} size={isCompact ? 56 : 96} color={colors.text} />
+      )}
       <Typography
         role="heading"
         variant="heading"
@@ -44,8 +47,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,
-    paddingVertical: SPACING.edge,
+    paddingVertical: SPACING.gap,
   },
-  title: { marginTop: SPACING.gap },
+  title: { marginTop: SPACING.tiny },
   text: { maxWidth: 320 },
 });

@@ -37,7 +37,7 @@ function ToastMessage({ kind, messageKey }: ToastContent): ReactElement {
       ) : (
         <CircleAlert size={22} color={DARK_COLORS.red} />
       )}
-      <Typography weight="medium" color={DARK_COLORS.text}>
+      <Typography variant="control" color={DARK_COLORS.text}>
         {message}
       </Typography>
     </View>

@@ -35,11 +35,14 @@ export function LastCheckCard({
       )}
       <View style={[layoutStyles.fill, layoutStyles.spread]}>
         <View accessible style={styles.summary}>
-          <Typography weight="medium">
+          <Typography
+            variant={isInScanner ? 'control' : 'body'}
+            weight="medium"
+          >
             {t(`outcome.${record.outcome}`)} ·{' '}
             {t(`decision.${record.decision}`)}
           </Typography>
-          <Typography variant="label" isSecondary>
+          <Typography variant={isInScanner ? 'caption' : 'label'} isSecondary>
             {t(isInScanner ? 'lastCheck.previous' : 'lastCheck.last', {
               time: formatTime(record.createdAt),
             })}
@@ -52,7 +55,7 @@ export function LastCheckCard({
           style={styles.change}
         >
           <Typography
-            variant="label"
+            variant="control"
             weight="bold"
             color={isInScanner ? colors.text : colors.green}
           >

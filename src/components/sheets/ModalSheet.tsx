@@ -1,11 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useTheme } from '../../themes';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { DURATIONS, useTheme } from '../../themes';
 import { PillButton } from '../buttons/PillButton';
 import { Columns } from '../containers/Columns';
+import { SheetPortal } from './SheetHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+
+const BACKDROP_ENTRY = FadeIn.duration(DURATIONS.enter);
 
 interface ModalSheetProps extends Omit<SheetPanelProps, 'footer'> {
   /** A button shown beside Cancel. */
@@ -20,49 +34,56 @@ export function ModalSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { onDismiss } = panelProps;
-  const cancelButton = (
-    <PillButton
-      label={t('common.cancel')}
-      tone="secondary"
-      onPress={onDismiss}
-    />
+
+  const handleBackButton = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBackButton();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const footer = (
+    <Columns>
+      <PillButton
+        label={t('common.cancel')}
+        tone="secondary"
+        onPress={onDismiss}
+      />
+      {action}
+    </Columns>
   );
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onDismiss}
-    >
-      <GestureHandlerRootView style={styles.root}>
-        <Pressable
+    <SheetPortal>
+      <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+        <Animated.View
           aria-hidden
-          focusable={false}
-          onPress={onDismiss}
-          style={[
-            StyleSheet.absoluteFill,
-            { backgroundColor: colors.backdrop },
-          ]}
-        />
-        <SheetPanel
-          {...panelProps}
-          footer={
-            action ? (
-              <Columns>
-                {cancelButton}
-                {action}
-              </Columns>
-            ) : (
-              cancelButton
-            )
-          }
-        />
-      </GestureHandlerRootView>
-    </Modal>
+          entering={BACKDROP_ENTRY}
+          style={StyleSheet.absoluteFill}
+        >
+          <Pressable
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={[
+              StyleSheet.absoluteFill,
+              { backgroundColor: colors.backdrop },
+            ]}
+          />
+        </Animated.View>
+        <SheetPanel {...panelProps} footer={footer} />
+      </View>
+    </SheetPortal>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, justifyContent: 'flex-end' },
+  overlay: { justifyContent: 'flex-end' },
 });

@@ -68,6 +68,7 @@ export function SheetPanel({
 
   return (
     <Animated.View
+      role="dialog"
       aria-modal
       onAccessibilityEscape={onDismiss}
       style={[

@@ -2,7 +2,6 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   FONT_FAMILIES,
-  getMaxFontScale,
   TEXT_VARIANTS,
   useTheme,
   type FontWeight,
@@ -28,10 +27,10 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const { colors } = useTheme();
-  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
         isCentered && styles.centered,

@@ -48,7 +48,11 @@ function TextScanner({ onRescan }: TextScannerProps): ReactElement {
 
   return (
     <View style={layoutStyles.fill}>
-      <View aria-hidden={result !== null} style={layoutStyles.fill}>
+      <View
+        collapsable={false}
+        aria-hidden={result !== null}
+        style={layoutStyles.fill}
+      >
         <CameraGate
           title={title}
           session={session}

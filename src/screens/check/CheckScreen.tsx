@@ -37,6 +37,7 @@ export function CheckScreen(): ReactElement {
   useIsAppActive();
 
   const lastRecord = history.getLastRecord(currentDate);
+  const hasClockWarning = isClockBehind(history.getLastSavedAt());
   const gap = isCompact ? SPACING.small : SPACING.gap;
 
   return (
@@ -54,12 +55,13 @@ export function CheckScreen(): ReactElement {
             </Typography>
           </View>
           <Typography variant="label" isSecondary>
-            {formatDate(currentDate, 'mediumWithWeekday')}
+            {formatDate(
+              currentDate,
+              isCompact ? 'medium' : 'mediumWithWeekday',
+            )}
           </Typography>
         </View>
-        {isClockBehind(history.getLastSavedAt()) && (
-          <ClockWarning currentDate={currentDate} />
-        )}
+        {hasClockWarning && <ClockWarning currentDate={currentDate} />}
         <CutoffCard
           currentDate={currentDate}
           counts={history.getDaySummary(currentDate)}
@@ -70,7 +72,7 @@ export function CheckScreen(): ReactElement {
             onChange={() => setIsChangingDecision(true)}
           />
         ) : (
-          <NoChecksCard />
+          !hasClockWarning && <NoChecksCard />
         )}
         <CaptureTiles />
       </ScrollView>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, Touchable, Typography } from '../../components';
 import { useIsCompact, useIsTextLarge } from '../../hooks';
 import type { RootNavigation } from '../../navigation';
 import { RADIUS, SIZES, SPACING, useTheme } from '../../themes';
+
+/** Below this height the button drops its hint and shrinks its icon. */
+const MIN_FULL_HEIGHT = 164;
 
 /** Fills the height that the summary above it leaves. */
 export function ScanBarcodeButton(): ReactElement {
@@ -15,7 +18,8 @@ export function ScanBarcodeButton(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const isCompact = useIsCompact();
   const isTextLarge = useIsTextLarge();
-  const isReduced = isCompact || isTextLarge;
+  const [height, setHeight] = useState(MIN_FULL_HEIGHT);
+  const isReduced = height < MIN_FULL_HEIGHT || isTextLarge;
   return (
     <View
       style={[
@@ -28,15 +32,17 @@ export function ScanBarcodeButton(): ReactElement {
         label={t('check.scanBarcode')}
         accessibilityHint={t('check.scanBarcodeHint')}
         onPress={() => navigation.navigate('BarcodeScan')}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         style={[
           styles.button,
+          isTextLarge && styles.largeTextButton,
           isReduced && layoutStyles.row,
           { backgroundColor: colors.primary },
         ]}
       >
         <ScanBarcode size={isReduced ? 36 : 68} color={colors.onPrimary} />
         <Typography
-          variant={isReduced ? 'heading' : 'title'}
+          variant={isReduced ? 'button' : 'title'}
           color={colors.onPrimary}
           isCentered
         >
@@ -61,10 +67,12 @@ const styles = StyleSheet.create({
   area: { flexGrow: 1, paddingBottom: SIZES.tabBarOverlap + SPACING.gap },
   button: {
     flexGrow: 1,
+    height: SIZES.button,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.tiny,
-    padding: SPACING.gap,
+    paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.sheet,
   },
+  largeTextButton: { height: 76 },
 });

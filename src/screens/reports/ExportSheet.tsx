@@ -26,7 +26,6 @@ interface ExportSheetProps {
   onDismiss: () => void;
 }
 
-/** Stays open under the share sheet, which iOS presents from this modal. */
 export function ExportSheet({
   summary,
   onDismiss,

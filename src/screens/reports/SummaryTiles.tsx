@@ -3,13 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Columns, layoutStyles, Typography } from '../../components';
-import { useFormatters, useIsCompact } from '../../hooks';
+import {
+  useContentWidth,
+  useFormatters,
+  useIsCompact,
+  useIsTextLarge,
+} from '../../hooks';
 import { countTotal } from '../../services/report';
 import { SPACING, useTheme } from '../../themes';
 import type { CheckCounts } from '../../types';
 
 const MAIN_TILES = ['total', 'passed', 'denied'] as const;
 const OUTCOME_TILES = ['underage', 'expired', 'noExpiry'] as const;
+
+/** A tile's padding and its share of the gaps between tiles. */
+const TILE_INSET = 22;
 
 type TileName = (typeof MAIN_TILES | typeof OUTCOME_TILES)[number];
 
@@ -22,6 +30,9 @@ export function SummaryTiles({ totals }: SummaryTilesProps): ReactElement {
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
+  // A long label wraps inside its tile, so that each row keeps three tiles.
+  const labelWidth = useContentWidth() / 3 - TILE_INSET;
   const counts = { ...totals, total: countTotal(totals) };
   const countColors: Partial<Record<TileName, string>> = {
     passed: colors.green,
@@ -45,7 +56,11 @@ export function SummaryTiles({ totals }: SummaryTilesProps): ReactElement {
         >
           {count}
         </Typography>
-        <Typography variant="caption" isSecondary>
+        <Typography
+          variant="caption"
+          isSecondary
+          style={!isTextLarge && { maxWidth: labelWidth }}
+        >
           {label}
         </Typography>
       </Card>
@@ -80,7 +95,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     paddingLeft: SPACING.gap,
-    paddingRight: SPACING.small,
+    paddingRight: SPACING.tiny,
     paddingVertical: 10,
   },
   overridden: { padding: SPACING.gap },

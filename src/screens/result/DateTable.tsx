@@ -48,7 +48,11 @@ export function DateTable({
         .filter(name => texts[name] !== null)
         .map(name => (
           <View key={name} accessible style={layoutStyles.spread}>
-            <Typography color={DARK_COLORS.secondaryText}>
+            <Typography
+              variant={isCompact ? 'control' : 'body'}
+              weight="regular"
+              color={DARK_COLORS.secondaryText}
+            >
               {t(`result.${name}`)}
             </Typography>
             <Typography

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Columns, Touchable, Typography } from '../../components';
+import { useIsTextLarge } from '../../hooks';
 import { OUTCOME_COLORS, RADIUS, SIZES, SPACING } from '../../themes';
 import type { Decision, Outcome } from '../../types';
 
@@ -25,6 +26,7 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { background, foreground } = OUTCOME_COLORS[outcome];
+  const isTextLarge = useIsTextLarge();
   const suggestedDecision = outcome === 'pass' ? 'allowed' : 'denied';
   return (
     <Columns>
@@ -45,7 +47,7 @@ export function DecisionButtons({
               },
             ]}
           >
-            <Icon size={22} strokeWidth={2.5} color={color} />
+            {!isTextLarge && <Icon size={22} strokeWidth={2.5} color={color} />}
             <Typography variant="button" color={color}>
               {t(labelKey)}
             </Typography>
@@ -63,7 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: SIZES.resultButton,
-    paddingHorizontal: SPACING.small,
+    paddingHorizontal: SPACING.tiny,
     borderWidth: 2,
     borderRadius: RADIUS.pill,
   },

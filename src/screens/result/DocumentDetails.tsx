@@ -39,7 +39,7 @@ export function DocumentDetails({ check }: DocumentDetailsProps): ReactElement {
           <View style={[bannerStyle, styles.expiryBanner]}>
             <CalendarSearch size={26} color={DARK_COLORS.amber} />
             <Typography
-              variant={isCompact ? 'label' : 'body'}
+              variant={isCompact ? 'control' : 'button'}
               weight="bold"
               color={DARK_COLORS.amber}
             >

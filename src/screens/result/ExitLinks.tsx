@@ -44,7 +44,7 @@ export function ExitLinks({
         style={styles.link}
       >
         <Icon size={18} color={color} />
-        <Typography variant="label" weight="bold" color={color}>
+        <Typography variant="control" color={color}>
           {label}
         </Typography>
       </Touchable>

@@ -16,8 +16,8 @@ import {
   TEXT_VARIANTS,
 } from '../../themes';
 
-/** The mean width of a bold capital letter, relative to the font size. */
-const CHARACTER_WIDTH_RATIO = 0.64;
+/** The widest headline's mean letter width, relative to the font size. */
+const CHARACTER_WIDTH_RATIO = 0.68;
 
 interface OutcomeHeadlineProps {
   check: OpenCheck;

@@ -39,6 +39,7 @@ export function ResultPanel({ check }: ResultPanelProps): ReactElement {
     hasCountdown && !isPaused,
     () => exit.finishCheck('none'),
   );
+  const pauseCountdown = (): void => setIsPaused(true);
   useResultFeedback(check);
 
   return (
@@ -51,12 +52,13 @@ export function ResultPanel({ check }: ResultPanelProps): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={layoutStyles.grow}
-          onScrollBeginDrag={() => setIsPaused(true)}
+          onScrollBeginDrag={pauseCountdown}
         >
           <Pressable
             accessible={false}
             focusable={false}
-            onPressIn={() => setIsPaused(true)}
+            onPressIn={pauseCountdown}
+            onPress={pauseCountdown}
             style={layoutStyles.grow}
           >
             <View style={[layoutStyles.content, layoutStyles.grow]}>

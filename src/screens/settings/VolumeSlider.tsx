@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, Typography } from '../../components';
 import { VOLUME_RANGE } from '../../constants';
-import { SIZES, useTheme } from '../../themes';
+import { SIZES, SPACING, useTheme } from '../../themes';
 
 interface VolumeSliderProps {
   volume: number;
@@ -23,7 +23,7 @@ export function VolumeSlider({
   // Feeding each change back to the native slider makes its thumb jitter.
   const [initialVolume] = useState(volume);
   return (
-    <View style={layoutStyles.row}>
+    <View style={[layoutStyles.row, styles.row]}>
       <Slider
         aria-label={t('settings.volume')}
         aria-valuenow={volume}
@@ -48,6 +48,7 @@ export function VolumeSlider({
 }
 
 const styles = StyleSheet.create({
+  row: { marginTop: -SPACING.small },
   slider: { flex: 1, height: SIZES.touchTarget },
   value: { minWidth: 30, flexShrink: 0, textAlign: 'right' },
 });

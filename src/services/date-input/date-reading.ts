@@ -53,10 +53,9 @@ function readDateText(text: string): DateReading {
   if (text.trim() === '') {
     return { date: null, error: null };
   }
-  // The mask drops a leading slash, which would make the day the month.
-  const parts = DATE_PARTS.exec(
-    /^\/|\/\//.test(text) ? text : normalizeDateText(text),
-  );
+  // Text that is being corrected, such as 01/0/1990, is read as it stands.
+  const parts =
+    DATE_PARTS.exec(text) ?? DATE_PARTS.exec(normalizeDateText(text));
   if (!parts) {
     return createFailure({ code: 'malformed' });
   }
@@ -72,7 +71,7 @@ function readDateText(text: string): DateReading {
     return createFailure({ code: 'twoDigitYear', isPending });
   }
   const firstDay = createIsoDate(Number(year), Number(month), 1);
-  if (!firstDay || day === '' || year.length < 4) {
+  if (!firstDay || Number(day) === 0 || year.length < 4) {
     return createFailure({ code: 'incomplete', isPending: true });
   }
   const date = createIsoDate(Number(year), Number(month), Number(day));

@@ -16,6 +16,8 @@ export interface ExportRequest {
   fileName: string;
   /** The CSV's text or the PDF's HTML. */
   contents: string;
+  /** Aborting it before the file is written fails the export. */
+  signal?: AbortSignal;
   /** Called once the file is written, before the share sheet opens. */
   onFileReady?: () => void;
 }
@@ -37,6 +39,9 @@ export async function exportReport(
   try {
     await deleteFiles(exportFiles);
     const path = await writeFile(exportFiles, request);
+    if (request.signal?.aborted) {
+      throw new Error(`The export of ${request.fileName} was aborted`);
+    }
     request.onFileReady?.();
     await sharing.shareFile(path, MIME_TYPES[request.format]);
   } catch (error) {

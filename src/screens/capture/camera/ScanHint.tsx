@@ -20,7 +20,7 @@ export function ScanHint({
     <View style={[styles.hint, isWarning && styles.warning]}>
       {Icon && <Icon size={20} color={color} />}
       <Typography
-        variant="label"
+        variant="control"
         weight={isWarning ? 'bold' : 'medium'}
         color={color}
         isCentered={!Icon}

@@ -12,7 +12,6 @@ import { useAnnouncement, useFormatters, useIsCompact } from '../../../hooks';
 import { maskDateEdit, type DateFieldName } from '../../../services/date-input';
 import {
   FONT_FAMILIES,
-  getMaxFontScale,
   RADIUS,
   SIZES,
   SPACING,
@@ -23,7 +22,7 @@ import { UnconfirmedBadge } from './UnconfirmedBadge';
 import type { DateForm } from './useDateForm';
 
 const MAX_TEXT_LENGTH = 32;
-const { fontSize } = TEXT_VARIANTS.title;
+const { fontSize, maxScale } = TEXT_VARIANTS.title;
 
 /** Keeps the keyboard and autofill services from learning or offering dates. */
 const PRIVATE_INPUT_PROPS = {
@@ -129,7 +128,7 @@ export function DateInput({
           selectionColor={colors.primary}
           keyboardType="number-pad"
           maxLength={MAX_TEXT_LENGTH}
-          maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+          maxFontSizeMultiplier={maxScale}
           autoFocus={autoFocus}
           onChangeText={changeText}
           onFocus={handleFocus}

@@ -28,7 +28,7 @@ export function RowLayout({
       <View
         style={[
           layoutStyles.row,
-          isTextLarge ? styles.fullWidth : layoutStyles.fill,
+          isTextLarge ? styles.wideLabel : layoutStyles.fill,
         ]}
       >
         <Icon size={22} color={color ?? colors.text} />
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.small,
   },
-  fullWidth: { width: '100%' },
+  wideLabel: { flexGrow: 1, flexBasis: '75%' },
 });

@@ -16,8 +16,8 @@ const COUNT_NAMES = [
   'noExpiry',
 ] as const;
 
-/** A longer table gets narrower rows, so that 30 days fit one page. */
-const MAX_ROOMY_ROW_COUNT = 14;
+/** A longer table gets smaller text and rows, so that 30 days fit one page. */
+const MAX_REGULAR_ROW_COUNT = 14;
 
 type CountName = (typeof COUNT_NAMES)[number];
 
@@ -97,7 +97,7 @@ function renderTable(
         summary,
       )}</tr>`,
   );
-  return `<table class="${perDay.length > MAX_ROOMY_ROW_COUNT ? 'dense' : ''}">
+  return `<table>
 <thead><tr>${headings
     .map(heading => renderText('th', heading))
     .join('')}</tr></thead>
@@ -117,6 +117,7 @@ export function createPdfHtml(
 ): string {
   const { t, formatters, language } = locale;
   const period = formatters.formatPeriod(summary.rangeStart, summary.rangeEnd);
+  const isDense = summary.perDay.length > MAX_REGULAR_ROW_COUNT;
   return `<!DOCTYPE html>
 <html lang="${escapeHtml(language)}">
 <head>
@@ -124,7 +125,7 @@ export function createPdfHtml(
 <title>${escapeHtml(t('pdf.title'))}</title>
 <style>${PDF_STYLES}</style>
 </head>
-<body>
+<body class="${isDense ? 'dense' : ''}">
 <header>
 ${LOGO_SVG}
 <div>${renderText('h1', t('pdf.title'))}${renderText(

@@ -5,19 +5,20 @@ export const PDF_COLORS = {
   border: '#D5D8D5',
 };
 
-// Lengths are relative to the page width (1em = 1/72 of it), because iOS and
-// Android lay a Letter page out at different pixel widths.
+// iOS lays a Letter page out at 765 by 990 pixels and Android at 816 by 1056,
+// so the 30-day report must stay under 990 pixels in height.
 export const PDF_STYLES = `
 @page { size: letter; margin: 0; }
 * { box-sizing: border-box; margin: 0; }
 body {
-  padding: 3.6em 4.6em 0;
-  font: 1.39vw/1.3 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif;
+  padding: 40px 48px 0;
+  font: 12px/1.3 -apple-system, Roboto, 'Noto Sans', Arial, sans-serif;
   color: #0B0F0C;
   background: #FFFFFF;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
+body.dense { padding-top: 32px; font-size: 10.5px; }
 header { display: flex; align-items: center; }
 header svg { width: 4.4em; height: 4.4em; margin-right: 1.2em; }
 header div { flex: 1; }
@@ -37,9 +38,9 @@ h2 { font-size: 1.15em; }
 .chart-title span { margin-left: 1.2em; }
 .chart { display: block; width: 100%; }
 table { width: 100%; margin-top: 1em; border-collapse: collapse; table-layout: fixed; }
-th, td { padding: 0.55em 0.6em; text-align: right; white-space: nowrap; }
-table.dense td { padding-top: 0.2em; padding-bottom: 0.2em; }
-th:first-child, td:first-child { width: 20%; text-align: left; }
+th, td { padding: 0.55em 0.6em; text-align: right; }
+.dense td { padding-top: 1px; padding-bottom: 1px; }
+th:first-child, td:first-child { width: 21%; text-align: left; white-space: nowrap; }
 thead th { border-bottom: 1px solid #0B0F0C; }
 tbody tr:nth-child(even) { background: #F4F5F4; }
 .sum th { border-top: 1px solid #0B0F0C; background: #FFFFFF; }

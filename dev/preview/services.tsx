@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { PlatformServices } from '../../src/types';
 import { createFakeServices } from '../../test/fakes/services';
 import { createLocalStorage } from './local-storage';
@@ -9,6 +10,10 @@ export const faults = {
   isExportStalled: false,
   isResultCrashing: false,
 };
+
+const uses24HourClock = !new Intl.DateTimeFormat(navigator.language, {
+  hour: 'numeric',
+}).resolvedOptions().hour12;
 
 const fakes = createFakeServices();
 
@@ -29,8 +34,24 @@ async function downloadFile(path: string, mimeType: string): Promise<void> {
   link.click();
 }
 
+/** Draws a dim backdrop where the phone shows the camera's picture. */
+function addPicture<Props extends object>(
+  CameraView: ComponentType<Props>,
+): ComponentType<Props> {
+  return props => (
+    <div className="camera-picture">
+      <CameraView {...props} />
+    </div>
+  );
+}
+
 export const services: PlatformServices = {
   ...fakes,
+  camera: {
+    ...camera,
+    BarcodeCamera: addPicture(camera.BarcodeCamera),
+    TextCamera: addPicture(camera.TextCamera),
+  },
   storage: createLocalStorage(() => faults.isStorageFailing),
   exportFiles: {
     ...fakes.exportFiles,
@@ -49,5 +70,9 @@ export const services: PlatformServices = {
       return () => {};
     },
   },
-  system: { ...fakes.system, getLanguageTags: () => [...navigator.languages] },
+  system: {
+    ...fakes.system,
+    getLanguageTags: () => [...navigator.languages],
+    uses24HourClock: () => uses24HourClock,
+  },
 };

@@ -7,34 +7,23 @@ type Role = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
 export interface Driver {
   page: Page;
-  /** Presses the app's control whose label starts with the translation. */
+  /** Presses the last control whose label contains the translation. */
   press(labelKey: ParseKeys, role?: Role): Promise<void>;
   fill(labelKey: ParseKeys, text: string): Promise<void>;
   /** Clicks a button or checkbox of the control panel. */
   clickControl(label: string): Promise<void>;
   advanceClock(durationMs: number): Promise<void>;
   scrollToText(textKey: ParseKeys): Promise<void>;
-  capture(name: string): Promise<void>;
 }
 
-export function createDriver(
-  page: Page,
-  language: Language,
-  capture: Driver['capture'],
-): Driver {
+export function createDriver(page: Page, language: Language): Driver {
   const { t } = createI18n(language);
   return {
     page,
-    capture,
     press: (labelKey, role = 'button') =>
       page
-        .getByRole(role, {
-          name: new RegExp(
-            `^${t(labelKey)
-              .replace(/[?+]/g, '\\$&')
-              .replace(/\s/g, '\\s')}(,|$)`,
-          ),
-        })
+        .locator('#phone')
+        .getByRole(role, { name: t(labelKey) })
         .last()
         .click(),
     fill: (labelKey, text) =>

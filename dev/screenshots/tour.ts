@@ -1,0 +1,5 @@
+import type { Driver } from '../preview/driver';
+
+export interface TourDriver extends Driver {
+  capture(name: string): Promise<void>;
+}
