@@ -35,7 +35,7 @@ export function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
     lng: LOCALES[language],
-    resources: { [language]: { translation: TRANSLATIONS[language] } },
+    resources: { [LOCALES[language]]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
     interpolation: {
       // React and the PDF template escape text themselves.

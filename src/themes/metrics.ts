@@ -6,6 +6,7 @@ export const SIZES = {
   touchTarget: 48,
   button: 60,
   resultButton: 68,
+  progressBar: 5,
   maxContentWidth: 600,
   /** How far the tab bar's center button rises over a tab screen. */
   tabBarOverlap: 26,

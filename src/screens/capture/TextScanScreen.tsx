@@ -65,7 +65,7 @@ function TextScanner({ onRescan }: TextScannerProps): ReactElement {
             footer={
               !result && (
                 <ScannerButtons
-                  session={session}
+                  hasTorch={session.hasTorch}
                   isManualEntryOffered={hasTimedOut}
                 />
               )

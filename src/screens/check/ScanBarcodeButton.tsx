@@ -32,7 +32,8 @@ export function ScanBarcodeButton(): ReactElement {
         label={t('check.scanBarcode')}
         accessibilityHint={t('check.scanBarcodeHint')}
         onPress={() => navigation.navigate('BarcodeScan')}
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        // A hidden screen can report a height of zero.
+        onLayout={event => setHeight(event.nativeEvent.layout.height || height)}
         style={[
           styles.button,
           isTextLarge && styles.largeTextButton,

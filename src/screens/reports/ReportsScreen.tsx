@@ -3,7 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   ChipGroup,
   layoutStyles,
@@ -23,9 +23,8 @@ import { SPACING } from '../../themes';
 import type { RecordFilter } from '../../types';
 import { ActivityCharts } from './ActivityCharts';
 import { ExportSheet } from './ExportSheet';
-import { RecordRow } from './RecordRow';
+import { RecordList } from './RecordList';
 import { SummaryTiles } from './SummaryTiles';
-import { useRecordPages } from './useRecordPages';
 
 const RANGES: ReportRange[] = ['today', 'week', 'month'];
 const FILTERS: RecordFilter[] = ['all', 'passed', 'denied'];
@@ -41,10 +40,6 @@ export function ReportsScreen(): ReactElement {
 
   const summary = createReportSummary(history, range, currentDate);
   const { rangeStart, rangeEnd, totals } = summary;
-  const { records, loadNextPage } = useRecordPages(
-    { rangeStart, rangeEnd, filter },
-    revision,
-  );
   const hasChecks = countTotal(totals) > 0;
 
   const header = (
@@ -106,27 +101,11 @@ export function ReportsScreen(): ReactElement {
 
   return (
     <Screen isTab>
-      <FlatList
-        data={records}
-        keyExtractor={record => record.id}
-        renderItem={({ item, index }) => (
-          <RecordRow
-            record={item}
-            hasDayHeader={
-              range !== 'today' &&
-              item.localDay !== records[index - 1]?.localDay
-            }
-          />
-        )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyMessage}
-        onEndReached={loadNextPage}
-        windowSize={7}
-        contentContainerStyle={[
-          layoutStyles.content,
-          layoutStyles.tabContent,
-          layoutStyles.grow,
-        ]}
+      <RecordList
+        query={{ rangeStart, rangeEnd, filter }}
+        revision={revision}
+        header={header}
+        emptyMessage={emptyMessage}
       />
       {isExporting && (
         <ExportSheet

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { RADIUS } from '../../themes';
+import { RADIUS, SIZES } from '../../themes';
 
 interface CountdownBarProps {
   color: string;
@@ -57,7 +57,11 @@ export function CountdownBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 5, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  bar: {
+    height: SIZES.progressBar,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
   hidden: { opacity: 0 },
   track: { opacity: 0.22 },
   progress: { flex: 1, transformOrigin: 'left' },

@@ -4,25 +4,25 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { layoutStyles, PillButton, RoundButton } from '../../../components';
 import type { RootNavigation } from '../../../navigation';
-import { toggleTorch } from '../../../redux';
+import { selectIsTorchOn, toggleTorch } from '../../../redux';
 import { SIZES } from '../../../themes';
-import type { CameraSession } from './useCameraSession';
 
 interface ScannerButtonsProps {
-  session: CameraSession;
+  hasTorch: boolean;
   isManualEntryOffered: boolean;
 }
 
 export function ScannerButtons({
-  session,
+  hasTorch,
   isManualEntryOffered,
 }: ScannerButtonsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useDispatch();
+  const isTorchOn = useSelector(selectIsTorchOn);
   const openManualEntry = (): void => navigation.navigate('ManualEntry');
   return (
     <View style={[layoutStyles.row, styles.buttons]}>
@@ -42,12 +42,12 @@ export function ScannerButtons({
           onPress={openManualEntry}
         />
       )}
-      {session.hasTorch && (
+      {hasTorch && (
         <RoundButton
           label={t('camera.torch')}
           icon={Flashlight}
           size={SIZES.button}
-          isOn={session.viewProps.isTorchOn}
+          isOn={isTorchOn}
           onPress={() => dispatch(toggleTorch())}
         />
       )}
