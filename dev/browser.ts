@@ -13,8 +13,9 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(args: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    args,
   });
 }

@@ -10,6 +10,7 @@ const CONFIG_FILE = path.resolve('dev/vite.config.mts');
 export async function runWithPreview<Result>(
   pageDirectory: string,
   action: (browser: Browser, url: string) => Promise<Result>,
+  browserArgs?: string[],
 ): Promise<Result> {
   const { build, preview } = await import('vite');
   const outDir = await mkdtemp(path.join(tmpdir(), 'doorlight-preview-'));
@@ -22,7 +23,7 @@ export async function runWithPreview<Result>(
   };
   await build(config);
   const server = await preview(config);
-  const browser = await launchBrowser();
+  const browser = await launchBrowser(browserArgs);
   try {
     return await action(browser, server.resolvedUrls?.local[0] ?? '');
   } finally {
