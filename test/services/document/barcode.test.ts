@@ -35,6 +35,8 @@ describe('parseBarcode with an AAMVA payload', () => {
 
   it.each([
     ['the file type AAMVA', '@\n\u001e\rAAMVA6360000101DL00290100DL'],
+    ['a damaged file type', '@\n\u001e\rAN?I 636000100001DL00310100DL'],
+    ['a padded file type', '@\n\u001e\rANSI  636000100001DL00310100DL'],
     ['no record separator', '@\n\rANSI 636000100001DL00310100DL'],
     ['another record separator', '@\n\u001c\rANSI 636000100001DL00310100DL'],
     ['no compliance indicator', 'ANSI 636000100001DL00310100DL'],
@@ -74,6 +76,8 @@ describe('parseBarcode with an AAMVA payload', () => {
       'DCGCAN',
     ],
     ['dates with dashes', 'DBB01-15-1990', 'DBA03-20-2030', 'DCGUSA'],
+    ['dates with slashes', 'DBB01/15/1990', 'DBA03/20/2030', 'DCGUSA'],
+    ['padded elements', '  DBB01151990', '  DBA03202030', 'DCGUSA'],
     ['dates with a stray letter', 'DBB01151990M', 'DBA03202030M', 'DCGUSA'],
     [
       'dates beside a malformed date element',

@@ -77,7 +77,15 @@ describe('parseTextFrame with printed labels', () => {
     'AGE 19/ANS',
     'TEMP. VISITOR Expires',
     'TEMP.VlSTORExpires',
+    'TENP.VSITRExpires',
+    'EMP.VISITO Expires',
+    'TEMP.V SITOF Expires',
+    'VISITOF Expires',
     'HAZMAT EXP',
+    'HAZMAT ENDORSEMENT EXP',
+    'MEDICAL CERTIFICATE EXPIRES',
+    'MEDCERTEXP',
+    '4a18S',
   ])('does not take the date after %s for the expiry', label => {
     expect(
       parseLines('DOB 01/15/1990', `${label} 03/20/2025`)?.expiryDate,
@@ -88,6 +96,9 @@ describe('parseTextFrame with printed labels', () => {
     'MISSOURI',
     '1 DOBSON',
     '2 VICTOR',
+    '2 MOHAMED',
+    '1 KEMP VICTOR',
+    'CHULA VISTA',
     '8 100 EXPRESS WAY',
     'Place of birth',
     'TEMPORARY',
@@ -133,6 +144,8 @@ describe('parseTextFrame with printed dates', () => {
     'O1 AUG 1990',
     'O8-01.90',
     '08011990',
+    '1990 08 01',
+    '08 01 1990',
     '2008/01/1990',
   ])('reads the damaged date %s as unconfirmed', text => {
     expect(parseLines(`DOB ${text}`)?.birthDate).toEqual(

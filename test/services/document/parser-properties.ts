@@ -17,6 +17,7 @@ import { CURRENT_DATE } from './helpers';
 const FRAGMENTS = [
   ...'0123456789/-.< \n\rOISL§',
   ...['DBB', 'DBA', 'DOB', 'EXP', 'ISS', 'UNDER 21 UNTIL', 'VISITOR', 'FEB'],
+  ...['PASSPORT', '01/09/27'],
   ...['02/29/00', '2000-02-29', '12/31/2099', '01011900', ';6360281='],
 ];
 

@@ -44,7 +44,7 @@ function findEarlyDates(dates: FrontDate[], currentDate: IsoDate): FrontDate[] {
 }
 
 /** Returns the dates that differ from `birthDate` but cannot be issue dates. */
-function findRivalDates(
+function findConflictingDates(
   birthDate: IsoDate,
   dates: FrontDate[],
   currentDate: IsoDate,
@@ -60,7 +60,7 @@ function findRivalDates(
   );
 }
 
-/** An adult's card with a minor notice needs the dates to bear it out. */
+/** An adult's card with a minor notice needs age dates that match. */
 function isContradictedByMinorNotice(
   birthDate: IsoDate,
   { dates, hasMinorNotice }: FrontText,
@@ -87,7 +87,7 @@ function isReliable(
   );
 }
 
-/** Returns the dates with a birth label that chronology does not overrule. */
+/** Returns the dates with a birth label that chronology does not contradict. */
 function findLabelledDates(
   dates: FrontDate[],
   earlyDates: Set<FrontDate>,
@@ -122,15 +122,19 @@ export function chooseBirthDate(
     return createUncertainField(getPastDates(labelledDates));
   }
 
-  const rivalDates = findRivalDates(birthDate, frontText.dates, currentDate);
-  const alternatives = rivalDates.filter(
-    rival => rival.isExact && earlyDates.has(rival),
+  const conflictingDates = findConflictingDates(
+    birthDate,
+    frontText.dates,
+    currentDate,
+  );
+  const alternatives = conflictingDates.filter(
+    other => other.isExact && earlyDates.has(other),
   );
   if (alternatives.length > 0) {
     return createUncertainField([birthDate, ...getPastDates(alternatives)]);
   }
   const isConfirmed =
-    rivalDates.length === 0 &&
+    conflictingDates.length === 0 &&
     labelledDates.some(labelledDate => isReliable(labelledDate, earlyDates)) &&
     isPlausibleBirthDate(birthDate, currentDate) &&
     !isContradictedByMinorNotice(birthDate, frontText, currentDate);

@@ -22,7 +22,7 @@ function getDates(dates: FrontDate[]): IsoDate[] {
 }
 
 /** True when the date has no label, or one that may belong to another date. */
-function isUnclaimed(
+function isUnassigned(
   frontDate: FrontDate,
   { birthDate, currentDate }: ExpiryContext,
 ): boolean {
@@ -55,15 +55,15 @@ function mayBeAgeLimit(
   );
 }
 
-/** Offers the latest dates that no other label claims. */
+/** Offers the latest dates that are assigned to no other label. */
 function inferExpiryDate(context: ExpiryContext): DateField {
   const { birthDate, currentDate, dates } = context;
   const issueDates = dates.filter(
-    other => other.label?.role === 'issue' && !isUnclaimed(other, context),
+    other => other.label?.role === 'issue' && !isUnassigned(other, context),
   );
   const issueDate = getLatestDate(getDates(issueDates)) ?? birthDate;
   const options = dates.filter(
-    other => other.date > issueDate && isUnclaimed(other, context),
+    other => other.date > issueDate && isUnassigned(other, context),
   );
   const latestDate = getLatestDate(getDates(options));
   if (latestDate && isBirthdayAtAge(latestDate, birthDate, AGE_THRESHOLD)) {
@@ -79,7 +79,7 @@ function inferExpiryDate(context: ExpiryContext): DateField {
 }
 
 /** Returns the dates that could be the expiry in place of `labelledDate`. */
-function findRivalDates(
+function findConflictingDates(
   { date: expiryDate, strength }: FrontDate,
   context: ExpiryContext,
 ): FrontDate[] {
@@ -88,18 +88,18 @@ function findRivalDates(
     return dates.filter(
       other =>
         other.date > expiryDate &&
-        isUnclaimed(other, context) &&
+        isUnassigned(other, context) &&
         !isBirthdayAtAge(other.date, birthDate, AGE_THRESHOLD),
     );
   }
   if (mayBeAgeLimit(expiryDate, context)) {
-    return dates.filter(other => isUnclaimed(other, context));
+    return dates.filter(other => isUnassigned(other, context));
   }
   // An issue date after the expiry means that the two labels are swapped.
   return dates.filter(
     other =>
       other.date > expiryDate &&
-      (isUnclaimed(other, context) || other.label?.role === 'issue'),
+      (isUnassigned(other, context) || other.label?.role === 'issue'),
   );
 }
 
@@ -162,8 +162,8 @@ export function chooseExpiryDate(
     return inferExpiryDate(context);
   }
 
-  const rivalDates = findRivalDates(labelledDate, context);
-  const options = new Set(getDates([...labelledDates, ...rivalDates]));
+  const conflictingDates = findConflictingDates(labelledDate, context);
+  const options = new Set(getDates([...labelledDates, ...conflictingDates]));
   return options.size > 1
     ? createUncertainField([...options])
     : createValueField(labelledDate.date, !isReliable(labelledDate, context));

@@ -34,6 +34,7 @@ const YEAR = '((?:19|20)\\d\\d)';
 const SEPARATOR = ' ?[/-] ?';
 const NO_DIGIT_BEFORE = '(?<!\\d)';
 const NO_DIGIT_AFTER = '(?!\\d)';
+const SPACED_YEAR_LAST = `${NO_DIGIT_BEFORE}${PAIR} ${PAIR} ${YEAR}${NO_DIGIT_AFTER}`;
 
 const ANY_MONTH = MONTH_PREFIXES.flat().join('|');
 const DAY = `${NO_DIGIT_BEFORE}(\\d\\d?)`;
@@ -104,6 +105,13 @@ export const DATE_FORMATS: DateFormat[] = [
   defineInexact(MONTH_FIRST, `${PAIR}/${PAIR}${LOST_SEPARATOR}${YEAR}`),
   defineInexact(YEAR_FIRST, `${YEAR}${LOST_SEPARATOR}${PAIR}/${PAIR}`),
   defineInexact(YEAR_FIRST, `${YEAR}/${PAIR}${LOST_SEPARATOR}${PAIR}`),
+  // 1990 01 15, 01 15 1990, 15 01 1990
+  defineInexact(
+    YEAR_FIRST,
+    `${NO_DIGIT_BEFORE}${YEAR} ${PAIR} ${PAIR}${NO_DIGIT_AFTER}`,
+  ),
+  defineInexact(MONTH_FIRST, SPACED_YEAR_LAST),
+  defineInexact(DAY_FIRST, SPACED_YEAR_LAST),
   // O1 JAN 199O, 15) JAN 1990
   defineInexact(
     DAY_FIRST,

@@ -2,21 +2,10 @@ import type { IsoDate } from '../../../types';
 import { createIsoDate } from '../../../utils';
 import { restoreDigits } from '../ocr-digits';
 import { createPastDate, isPlausibleExpiryDate } from '../plausibility';
-import {
-  DATE_FORMATS,
-  DAY_FIRST,
-  MONTH_FIRST,
-  MONTH_PREFIXES,
-  type DateFormat,
-} from './date-formats';
+import { DATE_FORMATS, MONTH_PREFIXES, type DateFormat } from './date-formats';
 import { DATE_MASK, extractTokens } from './line-text';
+import { resolveFormats, type DateMatch } from './resolve-formats';
 import type { PrintedDate } from './tokens';
-
-interface DateMatch extends PrintedDate {
-  format: DateFormat;
-  hasMonthName: boolean;
-  hasShortYear: boolean;
-}
 
 /** Every format has a digit and at least three more characters. */
 const POSSIBLE_DATE = /\d.{3}|.{3}\d/;
@@ -81,25 +70,6 @@ function readDate(
   };
 }
 
-function isNumeric(match: DateMatch, order: DateFormat['order']): boolean {
-  return !match.hasMonthName && match.format.order === order;
-}
-
-/**
- * A card prints its fields in one format. Beside a four-digit year, a two-digit
- * year is a repetition or a fragment. Beside 15/01/1990, 03/05 may be 3 May.
- */
-function markInconsistentFormats(matches: DateMatch[]): PrintedDate[] {
-  const hasFullYear = matches.some(match => !match.hasShortYear);
-  const hasDayFirst = matches.some(match => isNumeric(match, DAY_FIRST));
-  return matches.map(match =>
-    (hasFullYear && match.hasShortYear) ||
-    (hasDayFirst && isNumeric(match, MONTH_FIRST))
-      ? { ...match, isExact: false }
-      : match,
-  );
-}
-
 /** Returns the dates in normalized `texts`, and the texts with them masked. */
 export function findDates(
   texts: string[],
@@ -121,5 +91,8 @@ export function findDates(
       return maskedText;
     }, text),
   );
-  return { printedDates: markInconsistentFormats(matches), maskedTexts };
+  return {
+    printedDates: resolveFormats(matches, texts, currentDate),
+    maskedTexts,
+  };
 }

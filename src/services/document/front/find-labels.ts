@@ -1,3 +1,4 @@
+import { restoreDigits } from '../ocr-digits';
 import { LABEL_FORMS, type LabelForm } from './label-forms';
 import { DATE_MASK, extractTokens } from './line-text';
 import { compareSpans, type Label } from './tokens';
@@ -16,7 +17,7 @@ function readLabel(
     end: match.index + match[0].length,
     role,
     isApproximate,
-    age: ageText ? Number(ageText) : null,
+    age: ageText ? Number(restoreDigits(ageText)) : null,
   };
 }
 

@@ -24,6 +24,12 @@ const DATE_SEQUENCE = new RegExp(
   'g',
 );
 
+/** The same sequence with any letter for the sex, as when M is read as H. */
+const DAMAGED_DATE_SEQUENCE = new RegExp(
+  `(?=(${CHECKED_DATE})[A-Z<](${CHECKED_DATE}))`,
+  'g',
+);
+
 /** A run of fillers, or a country code beside the date sequence. */
 const ZONE_CONTEXT = /<<|\d[A-Z]{3}\d{7}[MFX]\d{7}|^\d{7}[MFX]\d{7}[A-Z]{3}/m;
 
@@ -69,15 +75,30 @@ function readZone(
   return { birthDate, expiryDate, failedCheckCount };
 }
 
-function readZones(text: string, currentDate: IsoDate): Zone[] {
-  return [...text.matchAll(DATE_SEQUENCE)]
+function readZones(
+  text: string,
+  pattern: RegExp,
+  currentDate: IsoDate,
+): Zone[] {
+  return [...text.matchAll(pattern)]
     .map(match => readZone(match, currentDate))
     .filter(zone => zone !== null);
 }
 
 /** Two valid dates and two valid check digits do not occur by chance. */
-function isSelfEvident({ expiryDate, failedCheckCount }: Zone): boolean {
+function hasTwoValidCheckDigits({
+  expiryDate,
+  failedCheckCount,
+}: Zone): boolean {
   return expiryDate !== null && failedCheckCount === 0;
+}
+
+/** Reads across line breaks and stray punctuation inside the date sequence. */
+function readDamagedZones(text: string, currentDate: IsoDate): Zone[] {
+  const joinedText = text.replace(/[^A-Z0-9<]/g, '');
+  return readZones(joinedText, DAMAGED_DATE_SEQUENCE, currentDate).filter(
+    hasTwoValidCheckDigits,
+  );
 }
 
 /** Returns every reading of a machine-readable zone in `lines`. */
@@ -85,11 +106,10 @@ export function findZones(lines: TextLine[], currentDate: IsoDate): Zone[] {
   const texts = lines.map(normalizeLine);
   const text = texts.join('\n');
   const hasZoneContext = ZONE_CONTEXT.test(text);
-  const zones = readZones(text, currentDate).filter(
-    zone => hasZoneContext || isSelfEvident(zone),
+  const zones = readZones(text, DATE_SEQUENCE, currentDate).filter(
+    zone => hasZoneContext || hasTwoValidCheckDigits(zone),
   );
-  // OCR can break a line inside the date sequence.
   return zones.length === 0 && hasZoneContext
-    ? readZones(texts.join(''), currentDate).filter(isSelfEvident)
+    ? readDamagedZones(text, currentDate)
     : zones;
 }
