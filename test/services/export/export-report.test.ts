@@ -161,6 +161,38 @@ describe('a failed export', () => {
   );
 });
 
+describe('an export that is aborted while its file is written', () => {
+  async function exportAndAbort() {
+    const services = createServices();
+    const controller = new AbortController();
+    delayPdf(services.exportFiles, 2_000);
+    setTimeout(() => controller.abort(), 1_000);
+    const state = await getStateAfter(
+      2_000,
+      exportReport(services, { ...PDF, signal: controller.signal }),
+    );
+    return { ...services, state };
+  }
+
+  it('rejects', async () => {
+    const { state } = await exportAndAbort();
+
+    expect(state).toBe('rejected');
+  });
+
+  it('shares nothing', async () => {
+    const { sharing } = await exportAndAbort();
+
+    expect(sharing.sharedFiles).toEqual([]);
+  });
+
+  it('leaves no file', async () => {
+    const { exportFiles } = await exportAndAbort();
+
+    expect(exportFiles.files.size).toBe(0);
+  });
+});
+
 describe('a file that appears after its timeout', () => {
   it('is deleted', async () => {
     const services = createServices();
