@@ -22,7 +22,7 @@ function createFrame(
   return { source: 'front', birthDate, expiryDate };
 }
 
-/** Returns the answer to the last of `frames`. */
+/** Returns the result for the last of `frames`. */
 function addFrames(...frames: TextScanResult[]): AgreedScan | null | undefined {
   const agreement = createFrameAgreement();
   return frames.map(frame => agreement.addFrame(frame)).pop();
@@ -125,15 +125,15 @@ describe('createFrameAgreement', () => {
     expect(agreedScan?.result.expiryDate).toEqual(PAST_EXPIRY);
   });
 
-  it('keeps dates unconfirmed when one frame doubted them', () => {
-    const doubtfulFrame = createFrame(
+  it('keeps dates unconfirmed when they are unconfirmed in one frame', () => {
+    const unconfirmedFrame = createFrame(
       createUnconfirmed('1990-01-15'),
       createUnconfirmed('2030-03-20'),
     );
 
     expect(
-      addFrames(doubtfulFrame, createFrame(BIRTH, EXPIRY))?.result,
-    ).toEqual(doubtfulFrame);
+      addFrames(unconfirmedFrame, createFrame(BIRTH, EXPIRY))?.result,
+    ).toEqual(unconfirmedFrame);
   });
 
   it('marks the birth date unconfirmed when one frame read a later year', () => {
@@ -158,7 +158,7 @@ describe('createFrameAgreement', () => {
     expect(agreedScan?.result.birthDate).toEqual(BIRTH);
   });
 
-  it('forgets a frame after 60 others', () => {
+  it('discards a frame after 60 others', () => {
     const otherFrames = Array.from({ length: 60 }, () =>
       createFrame(OTHER_BIRTH),
     );

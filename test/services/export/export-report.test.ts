@@ -146,7 +146,7 @@ describe('a failed export', () => {
     ['writeText', 20_000, CSV],
     ['writePdf', 20_000, PDF],
   ] as const)(
-    'rejects when %s has not answered in %i ms',
+    'rejects when %s has not settled in %i ms',
     async (method, durationMs, request) => {
       const services = createServices();
       services.exportFiles[method] = waitForever;

@@ -56,13 +56,13 @@ describe('an instance that cannot be opened', () => {
     expect(listIds(history)).toEqual([]);
   });
 
-  it('costs the list one day when it is a day', () => {
+  it('omits only that day from the list when it is a day', () => {
     const { history } = launchWithUnopenable(id => id === DAY_ID);
 
     expect(listIds(history)).toEqual(['old']);
   });
 
-  it('costs the totals nothing when it is a month', () => {
+  it('leaves the totals intact when it is a month', () => {
     const { history } = launchWithUnopenable(id => id === MONTH_ID);
 
     expect(history.countRecords()).toBe(4);

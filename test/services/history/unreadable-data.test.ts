@@ -41,7 +41,7 @@ function launchWithCorruption(id: string, key: string, corrupt: Corruption) {
 }
 
 describe.each(CORRUPTIONS)('a value that is %s', (_, corrupt) => {
-  it('costs one record when it is a record', () => {
+  it('omits only that record when it is a record', () => {
     const { history } = launchWithCorruption(DAY_ID, '1', corrupt);
 
     expect(listIds(history)).toEqual(['c', 'a']);
