@@ -36,9 +36,7 @@ export const identityChecks: Checks = {
 
   // The versionCode has two digits each for minor and patch.
   'The version in app.json converts to an Android versionCode': () => {
-    const { version }: { version: string } = JSON.parse(
-      readText('app.json'),
-    );
+    const { version }: { version: string } = JSON.parse(readText('app.json'));
     assert.match(version, /^\d+\.\d{1,2}\.\d{1,2}$/);
   },
 };

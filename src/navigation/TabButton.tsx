@@ -3,12 +3,15 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Touchable, Typography } from '../components';
 import { RADIUS, SPACING, useTheme } from '../themes';
 import type { TabRoutes } from './routes';
 
 const ICONS = { Reports: ChartColumn, Check: IdCard, Settings };
+
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   name: keyof TabRoutes;
@@ -28,7 +31,7 @@ export function TabButton({
   const color = isSelected ? colors.green : colors.secondaryText;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       accessibilityHint={

@@ -58,3 +58,17 @@ it.each([
 
   expect(JSON.stringify(store.getState())).not.toMatch(PERSONAL_DATA);
 });
+
+it('clears the document from memory when Result throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const services = await launchApp();
+  services.screenReader.subscribe = () => {
+    throw new Error('Device failure');
+  };
+
+  await scanBarcode(services, createBarcodePayload(DOCUMENT));
+
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  expect(JSON.stringify(store.getState())).not.toMatch(PERSONAL_DATA);
+  consoleError.mockRestore();
+});

@@ -39,8 +39,9 @@ export async function press(name: string | RegExp, role = 'button') {
   });
 }
 
+/** The tests run as iOS, where a tab has the button role. */
 export function openTab(name: string) {
-  return press(name, 'tab');
+  return press(name);
 }
 
 export async function enterText(label: string, text: string) {

@@ -69,7 +69,7 @@ export function SheetPanel({
   return (
     <Animated.View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={[
         styles.panel,

@@ -20,7 +20,14 @@ import type { BarcodeNotice } from './useBarcodeReader';
 
 const GUIDE_ASPECT_RATIO = 2.3;
 
-const NOTICE_ICONS = { unsupported: CircleAlert, repeat: Repeat };
+const REPEAT_HINT = { textKey: 'barcode.repeat', icon: Repeat } as const;
+
+const HINTS = {
+  aim: { textKey: 'barcode.aim', icon: undefined },
+  unsupported: { textKey: 'barcode.unsupported', icon: CircleAlert },
+  repeat: REPEAT_HINT,
+  earlierRepeat: REPEAT_HINT,
+} as const;
 
 interface BarcodeOverlayProps {
   notice: BarcodeNotice | null;
@@ -40,10 +47,15 @@ export const BarcodeOverlay = memo(function BarcodeOverlayContent({
   const { history } = useServices();
   const { continuousScanOn } = useSettings();
   const currentDate = useCurrentDate();
+  const hint = HINTS[notice ?? 'aim'];
   useHistoryRevision();
-  useAnnouncement(notice && t(`barcode.${notice}`));
+  useAnnouncement(notice && t(hint.textKey));
 
-  const previousRecord = continuousScanOn && history.getLastRecord(currentDate);
+  // Beside "Already checked", another card's record would pass for this one's.
+  const previousRecord =
+    continuousScanOn &&
+    notice !== 'earlierRepeat' &&
+    history.getLastRecord(currentDate);
 
   return (
     <ScannerOverlay
@@ -67,8 +79,8 @@ export const BarcodeOverlay = memo(function BarcodeOverlayContent({
       <View style={styles.spacer} />
       <ScanGuide aspectRatio={GUIDE_ASPECT_RATIO} />
       <ScanHint
-        text={t(`barcode.${notice ?? 'aim'}`)}
-        icon={notice ? NOTICE_ICONS[notice] : undefined}
+        text={t(hint.textKey)}
+        icon={hint.icon}
         isWarning={notice === 'unsupported'}
       />
     </ScannerOverlay>

@@ -23,8 +23,10 @@ export function BarcodeScanScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { camera } = useServices();
   const { continuousScanOn } = useSettings();
-  const [changedRecord, setChangedRecord] = useState<CheckRecord | null>(null);
-  const session = useCameraSession(changedRecord !== null);
+  const [selectedRecord, setSelectedRecord] = useState<CheckRecord | null>(
+    null,
+  );
+  const session = useCameraSession(selectedRecord !== null);
   const { isActive } = session.viewProps;
   const { notice, readPayload } = useBarcodeReader(session);
   const hasTimedOut = useHasElapsed(MANUAL_ENTRY_OFFER_MS, isActive);
@@ -50,13 +52,13 @@ export function BarcodeScanScreen(): ReactElement {
           notice={notice}
           hasTorch={session.hasTorch}
           hasTimedOut={hasTimedOut}
-          onChangeDecision={setChangedRecord}
+          onChangeDecision={setSelectedRecord}
         />
       </CameraGate>
-      {changedRecord && (
+      {selectedRecord && (
         <ChangeDecisionSheet
-          record={changedRecord}
-          onDismiss={() => setChangedRecord(null)}
+          record={selectedRecord}
+          onDismiss={() => setSelectedRecord(null)}
         />
       )}
     </>

@@ -13,7 +13,7 @@ import { SPACING } from '../../themes';
 import { getCurrentDate } from '../../utils';
 import { DateInput } from './dates/DateInput';
 import { useDateForm } from './dates/useDateForm';
-import { useOpenResult } from './useOpenResult';
+import { createFormDocument, useOpenResult } from './useOpenResult';
 
 const EMPTY_TEXTS = { birthDate: '', expiryDate: '' };
 
@@ -23,12 +23,7 @@ export function ManualEntryScreen(): ReactElement {
   const form = useDateForm(EMPTY_TEXTS);
 
   const checkDates = form.handleSubmit(dates =>
-    openResult({
-      ...dates,
-      isExpiryMonthOnly: false,
-      issuingRegion: null,
-      source: 'manual',
-    }),
+    openResult(createFormDocument(dates, 'manual')),
   );
 
   function advanceAfterBirthDate(text: string): void {

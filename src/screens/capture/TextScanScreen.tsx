@@ -3,7 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layoutStyles } from '../../components';
-import { useAnnouncement, useHasElapsed, useServices } from '../../hooks';
+import {
+  useAnnouncement,
+  useAppStateListener,
+  useHasElapsed,
+  useServices,
+} from '../../hooks';
+import type { TextScanResult } from '../../types';
 import { CameraGate } from './camera/CameraGate';
 import { ScanGuide } from './camera/ScanGuide';
 import { ScanHint } from './camera/ScanHint';
@@ -33,14 +39,21 @@ interface TextScannerProps {
 function TextScanner({ onRescan }: TextScannerProps): ReactElement {
   const { t } = useTranslation();
   const { camera } = useServices();
-  const session = useCameraSession();
+  const [result, setResult] = useState<TextScanResult | null>(null);
+  const session = useCameraSession(result !== null);
   const { isActive } = session.viewProps;
-  const { isReading, result, readFrame } = useTextReader(isActive);
+  const { isReading, readFrame } = useTextReader(isActive, setResult);
   const isSearching = !isReading && !result;
   const hasTimedOut = useHasElapsed(
     MANUAL_ENTRY_OFFER_MS,
     isActive && isSearching,
   );
+  // On return, another person may be at the door.
+  useAppStateListener('background', () => {
+    if (result) {
+      onRescan();
+    }
+  });
   useAnnouncement(hasTimedOut ? t('textScan.timedOut') : null);
 
   const title = t('check.scanFront');

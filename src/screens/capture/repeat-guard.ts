@@ -16,6 +16,8 @@ export interface RepeatGuard {
   startClock(): void;
   stopClock(): void;
   addPayload(payload: string): void;
+  /** True when `payload` is the one that was added last. */
+  isLatest(payload: string): boolean;
   /** Records a sighting. True when `payload` was added and has stayed in view. */
   checkRepeat(payload: string): boolean;
 }
@@ -26,6 +28,7 @@ export interface RepeatGuard {
  */
 export function createRepeatGuard(): RepeatGuard {
   const lastSeenByHash = new Map<number, number>();
+  let latestHash: number | null = null;
   let accumulatedMs = 0;
   let startedAt: number | null = null;
 
@@ -33,12 +36,12 @@ export function createRepeatGuard(): RepeatGuard {
     return accumulatedMs + (startedAt === null ? 0 : Date.now() - startedAt);
   }
 
-  function addPayload(payload: string): void {
-    lastSeenByHash.set(hashPayload(payload), getRunningMs());
-  }
-
   return {
-    addPayload,
+    addPayload(payload) {
+      latestHash = hashPayload(payload);
+      lastSeenByHash.set(latestHash, getRunningMs());
+    },
+    isLatest: payload => hashPayload(payload) === latestHash,
     startClock() {
       startedAt ??= Date.now();
     },
@@ -52,9 +55,10 @@ export function createRepeatGuard(): RepeatGuard {
           lastSeenByHash.delete(hash);
         }
       }
-      const isRepeat = lastSeenByHash.has(hashPayload(payload));
+      const payloadHash = hashPayload(payload);
+      const isRepeat = lastSeenByHash.has(payloadHash);
       if (isRepeat) {
-        addPayload(payload);
+        lastSeenByHash.set(payloadHash, getRunningMs());
       }
       return isRepeat;
     },

@@ -6,12 +6,14 @@ import type { CameraSession } from './camera/useCameraSession';
 import { createRepeatGuard } from './repeat-guard';
 import { useOpenResult } from './useOpenResult';
 
-export type BarcodeNotice = 'unsupported' | 'repeat';
+/** `earlierRepeat` is a checked card other than the one checked last. */
+export type BarcodeNotice = 'unsupported' | 'repeat' | 'earlierRepeat';
 
 /** How long a notice stays after the barcode that caused it was last seen. */
 const NOTICE_DURATIONS_MS: Record<BarcodeNotice, number> = {
   unsupported: 5000,
   repeat: 2000,
+  earlierRepeat: 2000,
 };
 
 interface BarcodeReader {
@@ -53,7 +55,7 @@ export function useBarcodeReader(session: CameraSession): BarcodeReader {
     if (!document) {
       showNotice('unsupported');
     } else if (repeatGuard.checkRepeat(payload)) {
-      showNotice('repeat');
+      showNotice(repeatGuard.isLatest(payload) ? 'repeat' : 'earlierRepeat');
     } else {
       repeatGuard.addPayload(payload);
       setNotice(null);

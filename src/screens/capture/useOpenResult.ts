@@ -5,10 +5,18 @@ import type { RootNavigation } from '../../navigation';
 import { startCheck } from '../../redux';
 import { evaluateDocument } from '../../services/age';
 import { createCheckRecord } from '../../services/history';
-import type { ParsedDocument } from '../../types';
+import type { CaptureMethod, DocumentDates, ParsedDocument } from '../../types';
 import { getCurrentDate } from '../../utils';
 
 type ResultOpener = (document: ParsedDocument, editedDates?: boolean) => void;
+
+/** Returns the document for dates that the checker typed or confirmed. */
+export function createFormDocument(
+  dates: DocumentDates,
+  source: CaptureMethod,
+): ParsedDocument {
+  return { ...dates, isExpiryMonthOnly: false, issuingRegion: null, source };
+}
 
 /** Evaluates a document and shows Result, unless a result is open already. */
 export function useOpenResult(): ResultOpener {

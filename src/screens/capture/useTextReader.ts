@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTimeout } from '../../hooks';
 import {
   createFrameAgreement,
   parseTextFrame,
-  type AgreedScan,
+  type FrameAgreement,
 } from '../../services/document';
 import type { TextLine, TextScanResult } from '../../types';
 import { getCurrentDate } from '../../utils';
@@ -14,41 +14,60 @@ const EXPIRY_TIMEOUT_MS = 1500;
 interface TextReader {
   /** A birth date is agreed, and the expiry date is still being read. */
   isReading: boolean;
-  /** Set once, when the dates are ready for confirmation. */
-  result: TextScanResult | null;
   readFrame: (lines: TextLine[]) => void;
 }
 
-export function useTextReader(isActive: boolean): TextReader {
-  const [agreement] = useState(createFrameAgreement);
-  const [scan, setScan] = useState<AgreedScan | null>(null);
-  const [result, setResult] = useState<TextScanResult | null>(null);
-  const isReading = scan !== null && result === null;
+/** Calls `onResult` when frames agree. Frames from before a pause don't count. */
+export function useTextReader(
+  isActive: boolean,
+  onResult: (result: TextScanResult) => void,
+): TextReader {
+  // Null while frames are ignored: when inactive, and once there is a result.
+  const agreementRef = useRef<FrameAgreement>(null);
+  const isLatestFrameAgreedRef = useRef(false);
+  const [pendingResult, setPendingResult] = useState<TextScanResult | null>(
+    null,
+  );
 
-  function finishScan(finishedScan: AgreedScan | null): void {
-    setResult(firstResult => firstResult ?? finishedScan?.result ?? null);
+  useEffect(() => {
+    agreementRef.current = isActive ? createFrameAgreement() : null;
+    setPendingResult(null);
+  }, [isActive]);
+
+  function finishScan(result: TextScanResult): void {
+    agreementRef.current = null;
+    onResult(result);
   }
 
-  // Another card, with another birth date, gets a timeout of its own.
+  // A last frame with another birth date may show the next person's card.
+  function handleExpiryTimeout(): void {
+    if (pendingResult && isLatestFrameAgreedRef.current) {
+      finishScan(pendingResult);
+    }
+    setPendingResult(null);
+  }
+
   useTimeout(
-    () => finishScan(scan),
+    handleExpiryTimeout,
     EXPIRY_TIMEOUT_MS,
-    isReading && isActive,
-    scan?.result.birthDate.value,
+    pendingResult !== null,
+    pendingResult?.birthDate.value,
   );
 
   function readFrame(lines: TextLine[]): void {
-    if (result || !isActive) {
+    const agreement = agreementRef.current;
+    const frame = agreement && parseTextFrame(lines, getCurrentDate());
+    if (!frame) {
       return;
     }
-    const frame = parseTextFrame(lines, getCurrentDate());
-    const agreedScan = frame && agreement.addFrame(frame);
-    if (agreedScan?.isExpirySettled) {
-      finishScan(agreedScan);
-    } else if (agreedScan) {
-      setScan(agreedScan);
+    const scan = agreement.addFrame(frame);
+    isLatestFrameAgreedRef.current = scan !== null;
+    if (scan?.isExpirySettled) {
+      finishScan(scan.result);
+    } else if (scan) {
+      setPendingResult(scan.result);
     }
   }
 
-  return { isReading, result, readFrame };
+  return { isReading: pendingResult !== null, readFrame };
 }

@@ -19,6 +19,7 @@ import {
 } from '../../hooks';
 import { isClockBehind } from '../../services/clock';
 import { SPACING } from '../../themes';
+import type { CheckRecord } from '../../types';
 import { CaptureTiles } from './CaptureTiles';
 import { ClockWarning } from './ClockWarning';
 import { CutoffCard } from './CutoffCard';
@@ -31,7 +32,9 @@ export function CheckScreen(): ReactElement {
   const { history } = useServices();
   const currentDate = useCurrentDate();
   const isCompact = useIsCompact();
-  const [isChangingDecision, setIsChangingDecision] = useState(false);
+  const [selectedRecord, setSelectedRecord] = useState<CheckRecord | null>(
+    null,
+  );
   useHistoryRevision();
   // Renders again on return from the phone's clock settings.
   useIsAppActive();
@@ -69,7 +72,7 @@ export function CheckScreen(): ReactElement {
         {lastRecord ? (
           <LastCheckCard
             record={lastRecord}
-            onChange={() => setIsChangingDecision(true)}
+            onChange={() => setSelectedRecord(lastRecord)}
           />
         ) : (
           !hasClockWarning && <NoChecksCard />
@@ -77,10 +80,10 @@ export function CheckScreen(): ReactElement {
         <CaptureTiles />
       </ScrollView>
       <ScanBarcodeButton />
-      {isChangingDecision && lastRecord && (
+      {selectedRecord && (
         <ChangeDecisionSheet
-          record={lastRecord}
-          onDismiss={() => setIsChangingDecision(false)}
+          record={selectedRecord}
+          onDismiss={() => setSelectedRecord(null)}
         />
       )}
     </Screen>

@@ -61,7 +61,6 @@ export function OutcomeHeadline({
         variant="outcome"
         color={color}
         numberOfLines={1}
-        adjustsFontSizeToFit
         style={{ fontSize, lineHeight: fontSize * 1.25 }}
       >
         {headline}

@@ -27,7 +27,11 @@ export function ResultPanel({ check }: ResultPanelProps): ReactElement {
       backgroundColor={background}
       isBackgroundDark={outcome === 'underage'}
     >
-      <View onAccessibilityEscape={exit.goBack} style={layoutStyles.fill}>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={exit.goBack}
+        style={layoutStyles.fill}
+      >
         {outcome === 'expired' && <StripedBand color={foreground} />}
         <ScrollView
           alwaysBounceVertical={false}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles, Typography } from '../../components';
 import { VOLUME_RANGE } from '../../constants';
-import { SIZES, SPACING, useTheme } from '../../themes';
+import { SPACING, useTheme } from '../../themes';
 
 interface VolumeSliderProps {
   volume: number;
@@ -25,7 +25,7 @@ export function VolumeSlider({
   return (
     <View style={[layoutStyles.row, styles.row]}>
       <Slider
-        aria-label={t('settings.volume')}
+        accessibilityLabel={t('settings.volume')}
         aria-valuenow={volume}
         value={initialVolume}
         minimumValue={VOLUME_RANGE.min}
@@ -38,7 +38,7 @@ export function VolumeSlider({
         thumbTintColor={colors.text}
         onValueChange={value => onChange(Math.round(value))}
         onSlidingComplete={value => onRelease(Math.round(value))}
-        style={styles.slider}
+        style={layoutStyles.fill}
       />
       <Typography aria-hidden isSecondary style={styles.value}>
         {volume}
@@ -49,6 +49,5 @@ export function VolumeSlider({
 
 const styles = StyleSheet.create({
   row: { marginTop: -SPACING.small },
-  slider: { flex: 1, height: SIZES.touchTarget },
   value: { minWidth: 30, flexShrink: 0, textAlign: 'right' },
 });

@@ -14,7 +14,7 @@ export function isUnconfirmed(field: DateField, date: IsoDate | null): boolean {
  * True when a scanned field waits for the checker. `isAcknowledged` is the
  * checkbox of an unconfirmed date, or "No expiry date" of an ambiguous field.
  */
-export function isAwaitingChecker(
+export function needsConfirmation(
   field: DateField,
   date: IsoDate | null,
   isAcknowledged: boolean,

@@ -6,7 +6,7 @@ const SLASHED_DATE = /^\d{0,2}\/\d{0,2}\/\d{0,4}$/;
 
 /**
  * Rewrites typed or pasted text as MM/DD/YYYY, or as the start of it. No digit
- * is dropped or moved to another part, so a mistake stays visible.
+ * is dropped, so a mistake stays visible.
  */
 export function normalizeDateText(text: string): string {
   if (!DIGITS_AND_SEPARATORS.test(text)) {
@@ -32,12 +32,16 @@ export function maskDateEdit(previousText: string, editedText: string): string {
   if (isTrailingSlashDeleted) {
     return editedText.slice(0, -1);
   }
+  // Without an inner slash, digits would move to another part of the date.
+  const isInnerSlashDeleted = [
+    previousText.replace('/', ''),
+    previousText.replace(/\/(\d*)$/, '$1'),
+  ].includes(editedText);
+  if (isInnerSlashDeleted) {
+    return previousText;
+  }
   // Padding a part that is being corrected would move the caret.
-  const isCorrection =
-    Math.abs(editedText.length - previousText.length) <= 1 &&
-    !editedText.startsWith(previousText) &&
-    SLASHED_DATE.test(editedText);
-  if (isCorrection) {
+  if (SLASHED_DATE.test(editedText) && !editedText.startsWith(previousText)) {
     return editedText;
   }
   const maskedText = normalizeDateText(editedText);

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { OutcomeIcon } from '../../../src/components';
+import { BarcodeScanScreen } from '../../../src/screens';
 import type { FakeServices } from '../../fakes/services';
 import { createBarcodePayload } from '../../fixtures/documents';
 import {
@@ -81,6 +83,23 @@ it('adds no record for two checked cards that both stay in view', async () => {
   await emitPayload(services, ADULT_PAYLOAD);
 
   expect(screen.getByText('Already checked')).toBeOnTheScreen();
+});
+
+it('hides another card\'s record beside "Already checked"', async () => {
+  const services = await finishFirstCheck();
+  await emitPayload(services, UNDERAGE_PAYLOAD);
+  await advanceTime(2000);
+
+  await emitPayload(services, ADULT_PAYLOAD);
+
+  expect(screen.queryByText(/Previous check/)).toBeNull();
+});
+
+it('shows the previous check without its outcome icon', async () => {
+  await finishFirstCheck();
+
+  const scanner = screen.UNSAFE_getByType(BarcodeScanScreen);
+  expect(within(scanner).UNSAFE_queryByType(OutcomeIcon)).toBeNull();
 });
 
 it('ignores a card that was out of view for less than two seconds', async () => {
@@ -177,4 +196,18 @@ it('has no idle return with the setting off', async () => {
   await advanceTime(130_000);
 
   expect(isCheckScreenShown()).toBe(false);
+});
+
+it('reads a card next that was decoded together with the first', async () => {
+  const services = await launchWithContinuousScan();
+  await press('Scan barcode');
+  await act(async () => {
+    services.camera.emitPayload(ADULT_PAYLOAD);
+    services.camera.emitPayload(UNDERAGE_PAYLOAD);
+  });
+  await advanceTime(2000);
+
+  await emitPayload(services, UNDERAGE_PAYLOAD);
+
+  expect(screen.getByText('UNDER 21')).toBeOnTheScreen();
 });

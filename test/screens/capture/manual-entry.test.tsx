@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import {
   advanceTime,
@@ -91,4 +91,28 @@ it('saves the method manual with no edit', async () => {
   expect(readRecords(services)).toMatchObject([
     { method: 'manual', expiryDetected: false, editedDates: false },
   ]);
+});
+
+it('keeps the focus while the day of a birth date is corrected', async () => {
+  await openForm();
+  await enterText('Date of birth', '07141998');
+  await advanceTime(0);
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+
+  await enterText('Date of birth', '07/1/1998');
+  await advanceTime(0);
+
+  expect(focus).not.toHaveBeenCalled();
+});
+
+it('plays one tone when Check is pressed again under the result', async () => {
+  const { sound } = await launchApp();
+  await press('Enter manually');
+  await enterText('Date of birth', '01/15/1990');
+  const checkButton = screen.getByRole('button', { name: 'Check' });
+  await press('Check');
+
+  await act(async () => fireEvent.press(checkButton));
+
+  expect(sound.tones).toHaveLength(1);
 });

@@ -1,47 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createFrontText, createPassportZone } from '../../fixtures/documents';
+import { screen } from '@testing-library/react-native';
+import { createFrontText } from '../../fixtures/documents';
 import {
   advanceTime,
+  confirmAndAllow,
+  DATES,
   emitTextFrames,
-  enterText,
-  launchApp,
+  EXPIRY_TIMEOUT_MS,
+  FRONT,
   leaveResult,
+  openSheet,
   press,
   readRecords,
+  scanFrames,
+  setAppState,
 } from '../../support';
 
-const DATES = { birthDate: '1998-07-14', expiryDate: '2031-03-02' };
-const FRONT = createFrontText(DATES);
 const FRONT_WITHOUT_EXPIRY = createFrontText({ ...DATES, expiryDate: null });
-const UNCONFIRMED_ZONE = createPassportZone({
-  ...DATES,
-  hasBadBirthCheckDigit: true,
+const MINOR_FRONT = createFrontText({
+  birthDate: '2008-05-05',
+  expiryDate: null,
 });
-const TWO_BIRTH_DATES = ['DOB 07/14/1998', 'DOB 01/11/2006', 'EXP 03/02/2031'];
-const TWO_EXPIRY_DATES = ['DOB 07/14/1998', 'EXP 11/02/2026', 'EXP 03/02/2031'];
-const EXPIRY_TIMEOUT_MS = 1500;
-
-async function scanFrames(...frames: string[][]) {
-  const services = await launchApp();
-  await press('Scan front/passport');
-  await emitTextFrames(services, ...frames);
-  return services;
-}
-
-async function openSheet(lines: string[]) {
-  const services = await scanFrames(lines, lines);
-  await advanceTime(EXPIRY_TIMEOUT_MS);
-  return services;
-}
-
-function getConfirmButton() {
-  return screen.getByRole('button', { name: 'Confirm' });
-}
-
-async function confirmAndAllow() {
-  await press('Confirm');
-  await leaveResult('Allow');
-}
 
 describe('opening the sheet', () => {
   it('keeps scanning after one frame', async () => {
@@ -140,93 +118,53 @@ describe.each([
   });
 });
 
-describe('unconfirmed dates', () => {
-  it('each need their own checkbox', async () => {
-    await openSheet(UNCONFIRMED_ZONE);
-    const [birthCheckbox, expiryCheckbox] = screen.getAllByRole('checkbox');
+describe('when the card changes during the wait for an expiry', () => {
+  it("does not offer the first card's dates", async () => {
+    await scanFrames(FRONT_WITHOUT_EXPIRY, FRONT_WITHOUT_EXPIRY, MINOR_FRONT);
 
-    fireEvent.press(birthCheckbox);
-    expect(getConfirmButton()).toBeDisabled();
-    fireEvent.press(expiryCheckbox);
+    await advanceTime(5000);
 
-    expect(getConfirmButton()).toBeEnabled();
+    expect(screen.queryByText('Confirm the dates')).toBeNull();
   });
 
-  it('are confirmed by an edit', async () => {
-    await openSheet(UNCONFIRMED_ZONE);
+  it('gives the second card a full wait of its own', async () => {
+    const services = await scanFrames(
+      FRONT_WITHOUT_EXPIRY,
+      FRONT_WITHOUT_EXPIRY,
+    );
+    await advanceTime(1000);
+    await emitTextFrames(services, MINOR_FRONT, MINOR_FRONT);
 
-    await enterText('Date of birth', '07/15/1998');
-    await enterText('Expiry date', '03/03/2031');
+    await advanceTime(EXPIRY_TIMEOUT_MS - 1);
+    expect(screen.queryByText('Confirm the dates')).toBeNull();
+    await advanceTime(1);
 
-    expect(getConfirmButton()).toBeEnabled();
-  });
-});
-
-describe('candidates', () => {
-  it('have none selected and block Confirm', async () => {
-    await openSheet(TWO_BIRTH_DATES);
-
-    expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(2);
-    expect(getConfirmButton()).toBeDisabled();
-  });
-
-  it('give the result of the chosen date, with no edit', async () => {
-    const services = await openSheet(TWO_BIRTH_DATES);
-
-    await press('Jan 11, 2006', 'radio');
-    await confirmAndAllow();
-
-    expect(readRecords(services)).toMatchObject([
-      { outcome: 'underage', editedDates: false },
-    ]);
-  });
-
-  it('block Confirm for the optional expiry too', async () => {
-    await openSheet(TWO_EXPIRY_DATES);
-
-    expect(getConfirmButton()).toBeDisabled();
-  });
-
-  it('include "No expiry date" for the expiry', async () => {
-    const services = await openSheet(TWO_EXPIRY_DATES);
-
-    await press('No expiry date', 'radio');
-    await confirmAndAllow();
-
-    expect(readRecords(services)).toMatchObject([{ expiryDetected: false }]);
+    expect(screen.getByText('May 5, 2008')).toBeOnTheScreen();
   });
 });
 
-describe('the record', () => {
-  it('has the method passport for a machine-readable zone', async () => {
-    const services = await openSheet(createPassportZone(DATES));
+describe('after the app was in the background', () => {
+  it.each([
+    ['one frame', [FRONT]],
+    [
+      'a birth date that waits for an expiry',
+      [FRONT_WITHOUT_EXPIRY, FRONT_WITHOUT_EXPIRY],
+    ],
+    ['the dates of an open sheet', [FRONT, FRONT]],
+  ])('has discarded %s', async (_state, frames) => {
+    const services = await scanFrames(...frames);
+    await setAppState('background');
+    await setAppState('active');
 
-    await confirmAndAllow();
+    await emitTextFrames(services, FRONT);
+    await advanceTime(5000);
 
-    expect(readRecords(services)).toMatchObject([
-      { method: 'passport', editedDates: false },
-    ]);
-  });
-
-  it('keeps the method and marks the edit when a date is changed', async () => {
-    const services = await openSheet(FRONT);
-
-    await enterText('Expiry date', '03/02/2021');
-    await confirmAndAllow();
-
-    expect(readRecords(services)).toMatchObject([
-      { method: 'front', outcome: 'expired', editedDates: true },
-    ]);
+    expect(screen.queryByText('Confirm the dates')).toBeNull();
   });
 });
 
-it('validates an edited date like a typed one', async () => {
-  await openSheet(FRONT);
+it('stops the camera under the sheet', async () => {
+  const { camera } = await openSheet(FRONT);
 
-  await enterText('Date of birth', '07/14/2030');
-
-  expect(
-    screen.getByText("The date of birth can't be in the future"),
-  ).toBeOnTheScreen();
-  expect(getConfirmButton()).toBeDisabled();
+  expect(camera.getView()?.isActive).toBe(false);
 });

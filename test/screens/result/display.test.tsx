@@ -80,3 +80,11 @@ it('evaluates with the date of the decode, not of opening the scanner', async ()
 
   expect(screen.getByText('EXPIRED')).toBeOnTheScreen();
 });
+
+it('shows neither a birthday nor a 21st birthday date for an older adult', async () => {
+  await launchApp();
+
+  await checkManually('03/08/1990', '11/02/2026');
+
+  expect(screen.queryByText(/Birthday today|Turns 21/)).toBeNull();
+});

@@ -5,6 +5,7 @@ import {
   isCheckScreenShown,
   launchApp,
   leaveResult,
+  openTab,
   press,
   pressSystemBack,
   readRecords,
@@ -111,7 +112,7 @@ describe('when the save fails on going to the background', () => {
     await setAppState('background');
     await setAppState('active');
     services.storage.failWrites(false);
-    await press('Settings', 'tab');
+    await openTab('Settings');
     await press('Clear history');
     await press('Delete');
 

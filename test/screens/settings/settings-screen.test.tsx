@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
 import {
   ADULT_PAYLOAD,
   advanceTime,
@@ -62,6 +63,16 @@ it('applies the light theme at once', async () => {
 
   await press('Appearance, Dark');
   await press('Light', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+    color: '#0B0F0C',
+  });
+});
+
+it("follows the phone's light scheme when the appearance is System", async () => {
+  jest.mocked(useColorScheme).mockReturnValue('light');
+
+  await openSettings(createServices({ appearance: 'system' }));
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
     color: '#0B0F0C',

@@ -76,3 +76,17 @@ it('keeps the digits of any eight typed digits in order', () => {
     }),
   );
 });
+
+it.each(['115/2006', '1/152006'])(
+  'restores the slash that was deleted to give %s',
+  text => {
+    expect(maskDateEdit('1/15/2006', text)).toBe('1/15/2006');
+  },
+);
+
+it.each(['/15/2006', '01//2006'])(
+  'keeps the other parts when one is deleted to give %s',
+  text => {
+    expect(maskDateEdit('01/15/2006', text)).toBe(text);
+  },
+);

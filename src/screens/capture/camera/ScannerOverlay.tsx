@@ -34,7 +34,10 @@ export function ScannerOverlay({
       </View>
       <Screen backgroundColor="transparent">
         <StackHeader title={title} exit="close" />
-        <View pointerEvents="none" style={[layoutStyles.content, styles.stage]}>
+        <View
+          pointerEvents="none"
+          style={[layoutStyles.content, styles.guideArea]}
+        >
           {children}
         </View>
         <View style={[layoutStyles.content, layoutStyles.footer]}>
@@ -46,7 +49,7 @@ export function ScannerOverlay({
 }
 
 const styles = StyleSheet.create({
-  stage: {
+  guideArea: {
     flex: 1,
     alignItems: 'center',
     gap: SPACING.gap,

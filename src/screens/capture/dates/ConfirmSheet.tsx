@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Columns, PillButton, SheetPanel } from '../../../components';
 import {
-  isAwaitingChecker,
+  needsConfirmation,
   isEdited,
   toDateText,
 } from '../../../services/date-input';
 import type { TextScanResult } from '../../../types';
-import { useOpenResult } from '../useOpenResult';
+import { createFormDocument, useOpenResult } from '../useOpenResult';
 import { ScannedDateField } from './ScannedDateField';
 import { useDateForm } from './useDateForm';
 
@@ -35,7 +35,7 @@ export function ConfirmSheet({
   });
 
   const isBlocked = FIELD_NAMES.some(name =>
-    isAwaitingChecker(
+    needsConfirmation(
       scan[name],
       form.readings[name].date,
       acknowledgements[name],
@@ -44,12 +44,7 @@ export function ConfirmSheet({
 
   const confirmDates = form.handleSubmit(dates =>
     openResult(
-      {
-        ...dates,
-        isExpiryMonthOnly: false,
-        issuingRegion: null,
-        source: scan.source,
-      },
+      createFormDocument(dates, scan.source),
       FIELD_NAMES.some(name => isEdited(scan[name], dates[name])),
     ),
   );

@@ -60,7 +60,7 @@ export function DateInput({
   children,
 }: DateInputProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { formatDate } = useFormatters();
   const isCompact = useIsCompact();
   const revealField = useFieldRevealer();
@@ -126,6 +126,7 @@ export function DateInput({
           placeholder={t('dates.placeholder')}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           keyboardType="number-pad"
           maxLength={MAX_TEXT_LENGTH}
           maxFontSizeMultiplier={maxScale}
