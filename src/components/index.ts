@@ -15,7 +15,7 @@ export * from './images/Logo';
 export * from './images/OutcomeIcon';
 export * from './inputs/ChipGroup';
 export * from './inputs/SegmentedControl';
-export type * from './inputs/choice';
+export * from './inputs/RadioGroup';
 export * from './messages/InlineAlert';
 export * from './messages/MessagePage';
 export * from './messages/StateMessage';

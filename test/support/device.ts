@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 
 /** Sunday, 10 January 2027, 9:30 PM in the test time zone. */
-export const DEFAULT_TIME = '2027-01-10T21:30:00';
+const DEFAULT_TIME = '2027-01-10T21:30:00';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 const backListeners = new Set<() => unknown>();

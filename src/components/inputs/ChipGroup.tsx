@@ -1,50 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING, useTheme } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../texts/Typography';
-import type { ChoiceProps } from './choice';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
-export function ChipGroup<Value extends string>({
-  label,
-  options,
-  selected,
-  getOptionLabel,
-  onSelect,
-}: ChoiceProps<Value>): ReactElement {
+export function ChipGroup<Value extends string>(
+  choiceProps: ChoiceProps<Value>,
+): ReactElement {
   const { colors } = useTheme();
+
+  function renderChip(label: string, isSelected: boolean): ReactElement {
+    return (
+      <View
+        style={[
+          styles.chip,
+          { backgroundColor: isSelected ? colors.text : colors.raised },
+        ]}
+      >
+        <Typography
+          variant="label"
+          weight="medium"
+          color={isSelected ? colors.background : colors.text}
+        >
+          {label}
+        </Typography>
+      </View>
+    );
+  }
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map(option => {
-        const isSelected = option === selected;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            label={getOptionLabel(option)}
-            aria-checked={isSelected}
-            android_ripple={null}
-            onPress={() => onSelect(option)}
-            style={styles.target}
-          >
-            <View
-              style={[
-                styles.chip,
-                { backgroundColor: isSelected ? colors.text : colors.raised },
-              ]}
-            >
-              <Typography
-                variant="label"
-                weight="medium"
-                color={isSelected ? colors.background : colors.text}
-              >
-                {getOptionLabel(option)}
-              </Typography>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...choiceProps}
+      style={styles.group}
+      optionStyle={styles.target}
+      renderOption={renderChip}
+    />
   );
 }
 
@@ -60,6 +50,7 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     paddingVertical: SPACING.tiny,
+    borderRadius: RADIUS.input,
   },
   chip: {
     alignItems: 'center',

@@ -1,61 +1,45 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING, useTheme } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
 import { Typography } from '../texts/Typography';
-import type { ChoiceProps } from './choice';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   isOnCard?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
-  label,
-  options,
-  selected,
-  getOptionLabel,
-  onSelect,
   isOnCard = false,
+  ...choiceProps
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+
+  function renderSegment(label: string, isSelected: boolean): ReactElement {
+    return (
+      <View
+        style={[styles.thumb, isSelected && { backgroundColor: colors.text }]}
+      >
+        <Typography
+          variant="control"
+          weight={isSelected ? 'bold' : 'medium'}
+          color={isSelected ? colors.background : colors.secondaryText}
+        >
+          {label}
+        </Typography>
+      </View>
+    );
+  }
+
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...choiceProps}
       style={[
         styles.track,
         { backgroundColor: isOnCard ? colors.raised : colors.card },
       ]}
-    >
-      {options.map(option => {
-        const isSelected = option === selected;
-        return (
-          <Touchable
-            key={option}
-            role="radio"
-            label={getOptionLabel(option)}
-            aria-checked={isSelected}
-            onPress={() => onSelect(option)}
-            style={styles.segment}
-          >
-            <View
-              style={[
-                styles.thumb,
-                isSelected && { backgroundColor: colors.text },
-              ]}
-            >
-              <Typography
-                variant="control"
-                weight={isSelected ? 'bold' : 'medium'}
-                color={isSelected ? colors.background : colors.secondaryText}
-              >
-                {getOptionLabel(option)}
-              </Typography>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+      optionStyle={styles.segment}
+      renderOption={renderSegment}
+    />
   );
 }
 

@@ -2,9 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZES, SPACING, useTheme } from '../../themes';
-import { Touchable } from '../buttons/Touchable';
 import { layoutStyles } from '../containers/layout-styles';
-import type { ChoiceProps } from '../inputs/choice';
+import { RadioGroup, type ChoiceProps } from '../inputs/RadioGroup';
 import { InlineAlert } from '../messages/InlineAlert';
 import { Typography } from '../texts/Typography';
 import { ModalSheet } from './ModalSheet';
@@ -16,46 +15,46 @@ interface PickerSheetProps<Value> extends ChoiceProps<Value> {
 }
 
 export function PickerSheet<Value extends string>({
-  label,
   subtitle,
   errorMessage,
-  options,
-  selected,
-  getOptionLabel,
-  onSelect,
   onDismiss,
+  ...choiceProps
 }: PickerSheetProps<Value>): ReactElement {
   const { colors } = useTheme();
-  return (
-    <ModalSheet title={label} subtitle={subtitle} onDismiss={onDismiss}>
-      <View role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map(option => {
-          const isSelected = option === selected;
-          return (
-            <Touchable
-              key={option}
-              role="radio"
-              label={getOptionLabel(option)}
-              aria-checked={isSelected}
-              onPress={() => onSelect(option)}
-              style={[
-                layoutStyles.row,
-                styles.option,
-                { borderColor: isSelected ? colors.green : colors.border },
-              ]}
-            >
-              <Typography
-                variant="button"
-                weight={isSelected ? 'bold' : 'medium'}
-                style={layoutStyles.fill}
-              >
-                {getOptionLabel(option)}
-              </Typography>
-              {isSelected && <Check size={22} color={colors.green} />}
-            </Touchable>
-          );
-        })}
+
+  function renderRow(label: string, isSelected: boolean): ReactElement {
+    return (
+      <View
+        style={[
+          layoutStyles.row,
+          styles.row,
+          { borderColor: isSelected ? colors.green : colors.border },
+        ]}
+      >
+        <Typography
+          variant="button"
+          weight={isSelected ? 'bold' : 'medium'}
+          style={layoutStyles.fill}
+        >
+          {label}
+        </Typography>
+        {isSelected && <Check size={22} color={colors.green} />}
       </View>
+    );
+  }
+
+  return (
+    <ModalSheet
+      title={choiceProps.label}
+      subtitle={subtitle}
+      onDismiss={onDismiss}
+    >
+      <RadioGroup
+        {...choiceProps}
+        style={styles.options}
+        optionStyle={styles.option}
+        renderOption={renderRow}
+      />
       {errorMessage && <InlineAlert message={errorMessage} />}
     </ModalSheet>
   );
@@ -63,7 +62,8 @@ export function PickerSheet<Value extends string>({
 
 const styles = StyleSheet.create({
   options: { gap: SPACING.small },
-  option: {
+  option: { borderRadius: RADIUS.card },
+  row: {
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.inner,
     borderWidth: 1.5,
