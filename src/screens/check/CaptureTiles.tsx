@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   compactTile: {
     gap: 2,
     minHeight: SIZES.button,
-    paddingHorizontal: SPACING.inner,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.small,
     borderRadius: RADIUS.card,
   },

@@ -10,7 +10,7 @@ export interface RowLayoutProps {
   label: string;
   description?: string;
   color?: string;
-  /** The row's control or value, which moves below enlarged text. */
+  /** The row's control or value, which moves below a label that needs the width. */
   children?: ReactNode;
 }
 
@@ -28,7 +28,7 @@ export function RowLayout({
       <View
         style={[
           layoutStyles.row,
-          isTextLarge ? styles.wideLabel : layoutStyles.fill,
+          isTextLarge ? styles.wideLabel : styles.label,
         ]}
       >
         <Icon size={22} color={color ?? colors.text} />
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.small,
   },
+  label: { flexGrow: 1, flexBasis: 130 },
   wideLabel: { flexGrow: 1, flexBasis: '75%' },
 });
