@@ -31,7 +31,7 @@ body {
   display: flex;
   width: var(--phone-width);
   height: var(--phone-height);
-  overflow: hidden;
+  overflow: clip;
   border-radius: var(--phone-radius);
 }
 
