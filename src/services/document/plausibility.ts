@@ -12,22 +12,26 @@ export function isPlausibleBirthDate(
   return !hasReachedAge(birthDate, MAX_PLAUSIBLE_AGE + 1, currentDate);
 }
 
+export function getLatestPlausibleExpiryDate(currentDate: IsoDate): IsoDate {
+  return addYears(currentDate, MAX_PLAUSIBLE_REMAINING_YEARS);
+}
+
 export function isPlausibleExpiryDate(
   expiryDate: IsoDate,
   currentDate: IsoDate,
 ): boolean {
-  return expiryDate <= addYears(currentDate, MAX_PLAUSIBLE_REMAINING_YEARS);
+  return expiryDate <= getLatestPlausibleExpiryDate(currentDate);
 }
 
-/** Expands `shortYear` (0 to 99) to the latest date not after `currentDate`. */
-export function createPastDate(
+/** Reads `shortYear` (0 to 99) as 20YY, or as 19YY when that is after `latestDate`. */
+export function expandShortYear(
   shortYear: number,
   month: number,
   day: number,
-  currentDate: IsoDate,
+  latestDate: IsoDate,
 ): IsoDate | null {
   const recentDate = createIsoDate(2000 + shortYear, month, day);
-  return recentDate && recentDate <= currentDate
+  return recentDate && recentDate <= latestDate
     ? recentDate
     : createIsoDate(1900 + shortYear, month, day);
 }

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../../types';
 import { createIsoDate } from '../../../utils';
 import { restoreDigits } from '../ocr-digits';
-import { createPastDate, isPlausibleExpiryDate } from '../plausibility';
+import { expandShortYear, getLatestPlausibleExpiryDate } from '../plausibility';
 import { DATE_FORMATS, MONTH_PREFIXES, type DateFormat } from './date-formats';
 import { DATE_MASK, extractTokens } from './line-text';
 import { resolveFormats, type DateMatch } from './resolve-formats';
@@ -16,18 +16,6 @@ function parseNumber(text: string): number {
 
 function parseMonthName(text: string): number {
   return MONTH_PREFIXES.findIndex(prefixes => prefixes.includes(text)) + 1;
-}
-
-function expandShortYear(
-  shortYear: number,
-  month: number,
-  day: number,
-  currentDate: IsoDate,
-): IsoDate | null {
-  const recentDate = createIsoDate(2000 + shortYear, month, day);
-  return recentDate && isPlausibleExpiryDate(recentDate, currentDate)
-    ? recentDate
-    : createIsoDate(1900 + shortYear, month, day);
 }
 
 function readDate(
@@ -47,10 +35,15 @@ function readDate(
     : parseNumber(monthText);
   const day = parseNumber(dayText);
   const date = hasShortYear
-    ? expandShortYear(year, month, day, currentDate)
+    ? expandShortYear(
+        year,
+        month,
+        day,
+        getLatestPlausibleExpiryDate(currentDate),
+      )
     : createIsoDate(year, month, day);
   const pastDate = hasShortYear
-    ? createPastDate(year, month, day, currentDate)
+    ? expandShortYear(year, month, day, currentDate)
     : date;
   if (!date || !pastDate) {
     return null;

@@ -1,7 +1,7 @@
 import type { DocumentDates, IsoDate, TextLine } from '../../../types';
 import { createIsoDate } from '../../../utils';
 import { OCR_DIGIT, restoreDigits } from '../ocr-digits';
-import { createPastDate } from '../plausibility';
+import { expandShortYear } from '../plausibility';
 import { hasValidCheckDigit } from './check-digit';
 
 export interface Zone extends DocumentDates {
@@ -64,7 +64,7 @@ function readZone(
 ): Zone | null {
   const birthField = restoreDigits(birthText);
   const expiryField = expiryText && restoreDigits(expiryText);
-  const birthDate = createPastDate(...splitDate(birthField), currentDate);
+  const birthDate = expandShortYear(...splitDate(birthField), currentDate);
   const expiryDate = expiryField ? parseExpiryDate(expiryField) : null;
   if (!birthDate || (expiryField && !expiryDate)) {
     return null;
