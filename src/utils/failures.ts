@@ -16,3 +16,12 @@ export function tryAction(action: () => void): boolean {
     return false;
   }
 }
+
+/** Returns `fallback` when `read` throws. */
+export function tryRead<T>(read: () => T, fallback: T): T {
+  try {
+    return read();
+  } catch {
+    return fallback;
+  }
+}

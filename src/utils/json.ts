@@ -1,8 +1,6 @@
+import { tryRead } from './failures';
+
 /** Returns undefined when `text` is not valid JSON. */
 export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  return tryRead<unknown>(() => JSON.parse(text), undefined);
 }

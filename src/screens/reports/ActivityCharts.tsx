@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks';
-import { countTotal } from '../../services/report';
+import { countTotal } from '../../services/history';
 import type { DaySummary } from '../../types';
 import { BarChart, type BarRow } from './BarChart';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, layoutStyles, Typography } from '../../components';
 import { useFormatters, useIsTextLarge } from '../../hooks';
-import { countTotal } from '../../services/report';
+import { countTotal } from '../../services/history';
 import { SPACING, useTheme } from '../../themes';
 import type { PassCounts } from '../../types';
 import { StackedBar } from './StackedBar';

@@ -1,28 +1,23 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   ChipGroup,
   layoutStyles,
-  PillButton,
   Screen,
   SegmentedControl,
   StateMessage,
   Typography,
 } from '../../components';
 import { useCurrentDate, useHistoryRevision, useServices } from '../../hooks';
-import {
-  countTotal,
-  createReportSummary,
-  type ReportRange,
-} from '../../services/report';
+import { countTotal } from '../../services/history';
+import { createReportSummary, type ReportRange } from '../../services/report';
 import { SPACING } from '../../themes';
 import type { RecordFilter } from '../../types';
 import { ActivityCharts } from './ActivityCharts';
-import { ExportSheet } from './ExportSheet';
+import { ExportButton } from './ExportButton';
 import { RecordList } from './RecordList';
 import { SummaryTiles } from './SummaryTiles';
 
@@ -36,7 +31,6 @@ export function ReportsScreen(): ReactElement {
   const revision = useHistoryRevision();
   const [range, setRange] = useState<ReportRange>('today');
   const [filter, setFilter] = useState<RecordFilter>('all');
-  const [isExporting, setIsExporting] = useState(false);
 
   const summary = createReportSummary(history, range, currentDate);
   const { rangeStart, rangeEnd, totals } = summary;
@@ -48,13 +42,7 @@ export function ReportsScreen(): ReactElement {
         <Typography role="heading" variant="title">
           {t('tabs.Reports')}
         </Typography>
-        <PillButton
-          label={t('reports.export')}
-          icon={Share}
-          tone="secondary"
-          isSmall
-          onPress={() => setIsExporting(true)}
-        />
+        <ExportButton summary={summary} />
       </View>
       <SegmentedControl
         label={t('reports.period')}
@@ -107,12 +95,6 @@ export function ReportsScreen(): ReactElement {
         header={header}
         emptyMessage={emptyMessage}
       />
-      {isExporting && (
-        <ExportSheet
-          summary={summary}
-          onDismiss={() => setIsExporting(false)}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
-import { countTotal } from '../../services/report';
+import { countTotal } from '../../services/history';
 import { useTheme } from '../../themes';
 import type { PassCounts } from '../../types';
 

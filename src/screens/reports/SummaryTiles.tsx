@@ -9,7 +9,7 @@ import {
   useIsCompact,
   useIsTextLarge,
 } from '../../hooks';
-import { countTotal } from '../../services/report';
+import { countTotal } from '../../services/history';
 import { SPACING, useTheme } from '../../themes';
 import type { CheckCounts } from '../../types';
 

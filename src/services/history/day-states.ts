@@ -1,5 +1,5 @@
 import type { IsoDate, KeyValueStorage, StorageService } from '../../types';
-import { tryAction } from '../../utils';
+import { tryAction, tryRead } from '../../utils';
 import {
   isIndexUsed,
   listUsedIndexes,
@@ -15,7 +15,6 @@ import {
   STALE_SUMMARY,
   type DayState,
 } from './summary-format';
-import { tryRead } from './try-read';
 
 export interface OpenDay extends DayState {
   records: DayRecords;

@@ -1,4 +1,4 @@
-import type { CheckRecord, DaySummary, IsoDate } from '../../types';
+import type { CheckRecord, DaySummary, IsoDate, PassCounts } from '../../types';
 import { getLocalHour, isPassed } from './check-record';
 
 export const HOURS_PER_DAY = 24;
@@ -17,6 +17,10 @@ export function createEmptySummary(day: IsoDate): DaySummary {
       denied: 0,
     })),
   };
+}
+
+export function countTotal(counts: PassCounts): number {
+  return counts.passed + counts.denied;
 }
 
 export function addToSummary(

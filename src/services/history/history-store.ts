@@ -5,7 +5,7 @@ import type {
   IsoDate,
   StorageService,
 } from '../../types';
-import { tryAction } from '../../utils';
+import { tryAction, tryRead } from '../../utils';
 import {
   appendRecord,
   findRecord,
@@ -15,6 +15,7 @@ import {
 import { createDayStates } from './day-states';
 import {
   addToSummary,
+  countTotal,
   createEmptySummary,
   subtractFromSummary,
 } from './day-summary';
@@ -32,7 +33,6 @@ import {
   type RecordPage,
   type RecordQuery,
 } from './record-page';
-import { tryRead } from './try-read';
 
 /** The saved checks, in the format of docs/storage.md. Reads never throw. */
 export interface HistoryStore {
@@ -113,7 +113,7 @@ export function createHistoryStore(service: StorageService): HistoryStore {
     return listStoredMonths(storage)
       .flatMap(month => listStoredDays(storage, month))
       .map(getDaySummary)
-      .reduce((count, { passed, denied }) => count + passed + denied, 0);
+      .reduce((count, summary) => count + countTotal(summary), 0);
   }
 
   return {

@@ -1,9 +1,8 @@
 import type { CheckRecord, IsoDate, RecordFilter } from '../../types';
-import { addDays } from '../../utils';
+import { addDays, tryRead } from '../../utils';
 import { isPassed } from './check-record';
 import { readEntry, type IndexedRecord } from './day-records';
 import type { DayStates } from './day-states';
-import { tryRead } from './try-read';
 
 const PAGE_SIZE = 50;
 

@@ -1,5 +1,6 @@
 import Sound from 'react-native-sound';
 import type { FeedbackSignal, SoundService } from '../../types';
+import { tryRead } from '../../utils';
 
 /**
  * Starts loading the tones in the background. `Sound.setCategory` is never
@@ -23,11 +24,7 @@ export function createSoundService(): SoundService {
   };
 }
 
+/** Never throws: this runs at launch, and the app works without sound. */
 function loadTone(fileName: string): Sound | null {
-  try {
-    return new Sound(fileName, Sound.MAIN_BUNDLE);
-  } catch {
-    // This runs at launch, and the app works without sound.
-    return null;
-  }
+  return tryRead(() => new Sound(fileName, Sound.MAIN_BUNDLE), null);
 }

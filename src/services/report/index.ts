@@ -1,7 +1,3 @@
 export { createCsv } from './csv';
 export { getExportFileName, type ExportFormat } from './file-name';
-export {
-  countTotal,
-  createReportSummary,
-  type ReportRange,
-} from './report-summary';
+export { createReportSummary, type ReportRange } from './report-summary';

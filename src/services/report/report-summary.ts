@@ -1,9 +1,4 @@
-import type {
-  CheckCounts,
-  IsoDate,
-  PassCounts,
-  ReportSummary,
-} from '../../types';
+import type { CheckCounts, IsoDate, ReportSummary } from '../../types';
 import { addDays } from '../../utils';
 import type { HistoryStore } from '../history';
 
@@ -32,10 +27,6 @@ export function createReportSummary(
     totals: sumCounts(perDay),
     perDay,
   };
-}
-
-export function countTotal(counts: PassCounts): number {
-  return counts.passed + counts.denied;
 }
 
 function sumCounts(perDay: CheckCounts[]): CheckCounts {

@@ -1,8 +1,9 @@
+import { countTotal } from '../../../src/services/history';
 import {
   generateHistory,
   loadSampleHistory,
 } from '../../../dev/sample-history';
-import { countTotal, createReportSummary } from '../../../src/services/report';
+import { createReportSummary } from '../../../src/services/report';
 import { createHistory, DAY } from '../../fixtures/history';
 
 afterEach(() => {

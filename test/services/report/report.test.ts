@@ -1,5 +1,5 @@
+import { countTotal } from '../../../src/services/history';
 import {
-  countTotal,
   createCsv,
   createReportSummary,
   getExportFileName,

@@ -1,5 +1,5 @@
 import type { PassCounts } from '../../../types';
-import { countTotal } from '../report-summary';
+import { countTotal } from '../../history';
 import { escapeHtml } from './html';
 import { PDF_COLORS } from './styles';
 

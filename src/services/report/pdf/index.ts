@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { LOGO_SVG } from '../../../constants';
 import type { Formatters } from '../../../i18n';
 import type { CheckCounts, ReportSummary } from '../../../types';
-import { countTotal } from '../report-summary';
+import { countTotal } from '../../history';
 import { renderChart } from './chart';
 import { escapeHtml, renderText } from './html';
 import { PDF_STYLES } from './styles';

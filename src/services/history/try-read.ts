@@ -1,8 +1,0 @@
-/** Returns `fallback` when `read` throws. */
-export function tryRead<T>(read: () => T, fallback: T): T {
-  try {
-    return read();
-  } catch {
-    return fallback;
-  }
-}
