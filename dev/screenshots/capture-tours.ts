@@ -45,7 +45,7 @@ export async function tourResults(app: TourDriver): Promise<void> {
     await app.press('common.rescan');
   }
   await app.clickControl('Adult licence');
-  await app.page.getByRole('heading').last().click();
+  await app.page.locator('#phone').getByRole('heading').last().click();
   await app.capture('result-paused');
   await app.clickControl('Fail storage writes');
   await app.press('result.allow');
